@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AUTO, THRESHOLD } from './constants';
+import { AUTO, SMS, THRESHOLD } from './constants';
 
 const id = z.uuid();
 const time = z.iso.datetime();
@@ -23,7 +23,7 @@ export const settingsSchema = z.object({
     high: threshold,
   }),
   smsEnabled: z.boolean(),
-  smsWindowMin: z.literal([5, 10, 15]),
+  smsWindowMin: z.literal(SMS.windowsMin),
   includeLocation: z.boolean(),
   onboardingDone: z.boolean(),
 });
