@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const shared = { moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' } };
 
 // Two projects, so that the pure tests do not pay for loading React Native.
@@ -29,6 +31,10 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
+      // uuid offers React Native only its ES module build.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(
+        (pattern) => pattern.replace('(?!(', '(?!(uuid|'),
+      ),
       testMatch: NEEDS_REACT_NATIVE.map(
         (folder) => `${folder}**/*.spec.{ts,tsx}`,
       ),

@@ -58,7 +58,7 @@ export function dismissAlert(turn: Turn): void {
 
   drive.alarm = null;
   drive.escalation = openWindow(drive.escalation, drive.settings, t);
-  watch.closure = watch.closure && restartTimer(watch.closure);
+  watch.closure = watch.closure && restartTimer(watch.closure, t);
   signal(turn, 'silence');
   // The alarm drowned the news that watching has stopped.
   if (drive.phase === 'stopped' || drive.phase === 'failed')

@@ -6,6 +6,7 @@ export type Closure = {
   ms: number;
   /** The part of it since the last dismissal, which the threshold is held to. */
   timedMs: number;
+  dismissedAt: number;
   /** The part of `timedMs` that read as closed. */
   closedMs: number;
   /** The half-open time at its end. */
@@ -16,6 +17,7 @@ export type Closure = {
 export const NEW_CLOSURE: Closure = {
   ms: 0,
   timedMs: 0,
+  dismissedAt: -Infinity,
   closedMs: 0,
   halfOpenMs: 0,
   alerts: 0,
@@ -31,14 +33,20 @@ export function lengthMs(closure: Closure): number {
   return isCertain(closure) ? closure.ms : closure.ms - closure.halfOpenMs;
 }
 
-export function extend(closure: Closure, lids: Lids, ms: number): Closure {
+export function extend(
+  closure: Closure,
+  lids: Lids,
+  from: number,
+  to: number,
+): Closure {
   const closed = lids === 'closed';
+  const timedMs = Math.max(0, to - Math.max(from, closure.dismissedAt));
   return {
     ...closure,
-    ms: closure.ms + ms,
-    timedMs: closure.timedMs + ms,
-    closedMs: closure.closedMs + (closed ? ms : 0),
-    halfOpenMs: closed ? 0 : closure.halfOpenMs + ms,
+    ms: closure.ms + to - from,
+    timedMs: closure.timedMs + timedMs,
+    closedMs: closure.closedMs + (closed ? timedMs : 0),
+    halfOpenMs: closed ? 0 : closure.halfOpenMs + timedMs,
   };
 }
 
@@ -61,6 +69,9 @@ export function reaches(
   );
 }
 
-export function restartTimer(closure: Closure): Closure {
-  return { ...NEW_CLOSURE, ms: closure.ms, alerts: closure.alerts };
+export function restartTimer(
+  { ms, alerts }: Closure,
+  dismissedAt: number,
+): Closure {
+  return { ...NEW_CLOSURE, ms, alerts, dismissedAt };
 }

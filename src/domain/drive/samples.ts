@@ -39,7 +39,7 @@ function passTime(turn: Turn, closure: Closure, before: Sight): void {
   const { openness } = readingAt(before, t);
 
   if (openness !== null) {
-    const longer = extend(closure, lidsOf(openness), t - before.sampledAt);
+    const longer = extend(closure, lidsOf(openness), before.sampledAt, t);
     keepClosure(watch, longer);
     if (wasNarrowBlink(longer)) endClosure(turn, longer, t);
     return;
