@@ -70,7 +70,7 @@ function check(platform: Platform) {
   );
 }
 
-runCommand(() => {
+runCommand(async () => {
   exportBundles();
   PLATFORMS.forEach(check);
 });

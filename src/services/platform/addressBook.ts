@@ -9,7 +9,10 @@ import type { AddressBook, AddressBookEntry } from '~/services/types';
 const digitsOf = (number: string) => number.replace(/[\s().-]/g, '');
 
 /** Android names its labels like `workMobile`. */
-const wordsOf = (label: string) => label.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
+const wordsOf = (label: string) =>
+  /^[a-z]{2,}[A-Z]/.test(label)
+    ? label.replace(/[A-Z]/g, ' $&').toLowerCase()
+    : label;
 
 /** Android lists a number once for each app or account that holds it. */
 function distinctNumbers(phones: ExistingPhone[]) {
