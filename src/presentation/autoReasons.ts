@@ -1,9 +1,9 @@
 import type { AutoReading } from '~/domain/algorithm/threshold';
-import { AUTO, TIME_BANDS } from '~/domain/constants';
-import type { AutoBaseline, TimeBand } from '~/domain/models';
+import { AUTO, LEARNING, MINUTE_MS, TIME_BANDS } from '~/domain/constants';
+import type { AutoBaseline, Sensitivity, TimeBand } from '~/domain/models';
 import type { IconName } from '~/theme/icons';
 
-import { BAND_BADGES } from './chip';
+import { BAND_BADGES, SENSITIVITY_NAMES } from './chip';
 import { MIN_TRIP_LABEL } from './lesson';
 import type { Message } from './message';
 import {
@@ -23,6 +23,18 @@ const NEXT_BAND: Record<TimeBand, TimeBand> = {
 };
 
 export const WHAT_COUNTS = `A drive counts when it lasts ${MIN_TRIP_LABEL} or more and you end it yourself, at any sensitivity.`;
+
+export const HOW_BLINKS_ARE_LEARNED = `Auto times your blinks in the first ${LEARNING.freshMs / MINUTE_MS} minutes of a drive, and only when you seem fresh.`;
+
+export function autoOffNote(sensitivity: Sensitivity): Message | null {
+  if (sensitivity === 'auto') return null;
+  return {
+    tone: 'auto',
+    icon: 'sparkles',
+    title: `You are using ${SENSITIVITY_NAMES[sensitivity]}`,
+    detail: 'Auto still learns. This is what it would do.',
+  };
+}
 
 export function autoStatus(
   { kind, completedTrips }: AutoReading,

@@ -9,6 +9,8 @@ export type Message = {
   detail?: string;
 };
 
+export const WARNING = { tone: 'warning', icon: 'warning' } as const;
+
 export type Badge = { tone: Tone; label: string; icon?: IconName };
 
 export function spoken({ title, detail }: Message): string {

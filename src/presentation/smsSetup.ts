@@ -1,7 +1,8 @@
 import { smsText } from '~/domain/escalation/message';
 import type { SmsReadiness, SmsSender } from '~/services/types';
 
-import type { Badge, Message } from './message';
+import { WARNING, type Badge, type Message } from './message';
+import { countOf, dotted } from './quantities';
 
 export type SmsSetup = {
   enabled: boolean;
@@ -9,10 +10,8 @@ export type SmsSetup = {
   readiness: SmsReadiness | null;
 };
 
-/** Something that would stop a text, and where the driver can mend it. */
-type Obstacle = Message & { remedy: 'add_contact' | 'system_settings' | null };
-
-const WARNING = { tone: 'warning', icon: 'warning' } as const;
+/** Something that would stop a text. */
+type Obstacle = Message & { needsPermission?: true };
 
 const OBSTACLES: Record<
   Exclude<SmsReadiness, 'ready'> | 'no_contacts',
@@ -21,26 +20,23 @@ const OBSTACLES: Record<
   no_contacts: {
     ...WARNING,
     title: 'No one to text',
-    detail: 'SMS is on, but you have no emergency contacts.',
-    remedy: 'add_contact',
+    detail: 'Add an emergency contact below.',
   },
   denied: {
     ...WARNING,
     title: 'SMS permission is off',
     detail: 'No text can go out until you allow SMS for Nightjar.',
-    remedy: 'system_settings',
+    needsPermission: true,
   },
   no_sim: {
     ...WARNING,
     title: "This phone can't send texts",
     detail: 'Insert a SIM, or switch yours on.',
-    remedy: null,
   },
   no_default_sim: {
     ...WARNING,
     title: 'No SIM is chosen for texts',
     detail: "Pick a default for SMS in the phone's SIM settings.",
-    remedy: null,
   },
 };
 
@@ -74,6 +70,15 @@ export function smsSetupBadge(setup: SmsSetup): Badge {
   return smsObstacles(setup).length > 0
     ? { tone: 'warning', label: "Can't send" }
     : { tone: 'good', label: 'SMS on' };
+}
+
+/** Home's line under "Emergency contacts". */
+export function contactsDigest(setup: SmsSetup): string {
+  const [obstacle] = smsObstacles(setup);
+  return dotted(
+    countOf(setup.contactCount, 'contact'),
+    obstacle === OBSTACLES.no_contacts ? 'Add one' : obstacle?.title,
+  );
 }
 
 /** The real text, cut off where the coordinates will go. */

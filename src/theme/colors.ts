@@ -6,6 +6,7 @@ export type Tone = 'neutral' | 'good' | 'warning' | 'error' | 'auto';
 const shared = {
   night: '#0B1020',
   primary: '#FFB340',
+  halo: '#FFB3401F',
   onPrimary: '#1B1200',
   banner: '#FFD36B',
   alarm: '#D8150F',

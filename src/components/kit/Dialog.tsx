@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '~/theme/tokens';
+import { themedStyles } from '~/theme/useTheme';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  message: string;
+  cancelTitle?: string;
+  onCancel(): void;
+  /** The choices, above Cancel. */
+  children: ReactNode;
+};
+
+export function Dialog({
+  title,
+  message,
+  cancelTitle = 'Cancel',
+  onCancel,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <Card
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
+        >
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          <Text variant="detail" color="detail">
+            {message}
+          </Text>
+          <View style={styles.choices}>
+            {children}
+            <Button
+              title={cancelTitle}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.md,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.hero,
+  },
+  choices: { gap: spacing.xs, marginTop: spacing.sm },
+}));

@@ -1,0 +1,47 @@
+import { use } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { ColorName } from '~/theme/colors';
+import { maxFontScale, typeRamp, type TextVariant } from '~/theme/typography';
+import { InCar, usePalette } from '~/theme/useTheme';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+  /** Keeps a changing number from shifting sideways. */
+  tabular?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  tabular,
+  style,
+  ...rest
+}: Props) {
+  const palette = usePalette();
+  const type = typeRamp[variant];
+  const glance = use(InCar) || type.fontSize >= typeRamp.title.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale[glance ? 'glance' : 'reading']}
+      style={[
+        type,
+        styles.wrapping,
+        { color: palette[color] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,5 @@
+export { BackLink } from './BackLink';
+export { column } from './column';
+export { Screen } from './Screen';
+export { ScreenFrame } from './ScreenFrame';
+export { ScreenTitle } from './ScreenTitle';

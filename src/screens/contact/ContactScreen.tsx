@@ -1,0 +1,102 @@
+import { Controller } from 'react-hook-form';
+
+import { Button, ConfirmButton, Dialog, Field } from '~/components/kit';
+import { BackLink, Screen, ScreenTitle } from '~/components/screen';
+import type { ContactDraft } from '~/domain/contacts/contactForm';
+import { useContacts } from '~/hooks/stores';
+import type { SettingsScreenProps } from '~/navigation/types';
+
+import { AboveKeyboard } from './AboveKeyboard';
+import { AddressBookPicker } from './AddressBookPicker';
+import { useContactForm } from './useContactForm';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export function ContactScreen({ route }: SettingsScreenProps<'Contact'>) {
+  const { form, contact, resolvedPhone } = useContactForm(
+    route.params.contactId,
+  );
+  const { errors, isDirty, isValid } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+  const save = useContacts((state) => state.save);
+  const remove = useContacts((state) => state.remove);
+
+  const submit = form.handleSubmit((draft) => {
+    if (save(draft, contact?.id)) guard.leave();
+  });
+
+  function fill({ name, phone }: ContactDraft) {
+    form.setValue('name', name, { shouldDirty: true });
+    form.setValue('phone', phone, { shouldDirty: true });
+    void form.trigger();
+  }
+
+  return (
+    <AboveKeyboard>
+      <Screen
+        header={<BackLink to="Settings" />}
+        footer={<Button title="Save" disabled={!isValid} onPress={submit} />}
+      >
+        <ScreenTitle
+          title={contact ? 'Edit contact' : 'New contact'}
+          subtitle="Gets one text if you keep getting drowsy."
+        />
+        <AddressBookPicker onPick={fill} />
+        <Controller
+          control={form.control}
+          name="name"
+          render={({ field: { ref, value, onChange, onBlur } }) => (
+            <Field
+              {...{ ref, value, onBlur }}
+              label="Name"
+              error={errors.name?.message}
+              onChangeText={onChange}
+              autoCapitalize="words"
+              autoCorrect={false}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('phone')}
+            />
+          )}
+        />
+        <Controller
+          control={form.control}
+          name="phone"
+          render={({ field: { ref, value, onChange, onBlur } }) => (
+            <Field
+              {...{ ref, value, onBlur }}
+              label="Phone number"
+              error={errors.phone?.message}
+              confirmation={resolvedPhone && `Texts go to ${resolvedPhone}`}
+              onChangeText={onChange}
+              inputMode="tel"
+              // A name that was skipped is the other reason for a disabled Save.
+              onFocus={() => form.trigger('name')}
+            />
+          )}
+        />
+        {contact && (
+          <ConfirmButton
+            title="Delete contact"
+            question="Delete this contact?"
+            consequence={`${contact.name} will no longer get a text from Nightjar.`}
+            confirmTitle="Delete"
+            onConfirm={() => {
+              remove(contact.id);
+              guard.leave();
+            }}
+          />
+        )}
+      </Screen>
+      {guard.asking && (
+        <Dialog
+          title="Discard your changes?"
+          message="What you typed has not been saved."
+          cancelTitle="Keep editing"
+          onCancel={guard.stay}
+        >
+          <Button title="Discard" variant="destructive" onPress={guard.leave} />
+        </Dialog>
+      )}
+    </AboveKeyboard>
+  );
+}

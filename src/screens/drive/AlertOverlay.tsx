@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Icon, Text } from '~/components/kit';
+import { useDrive } from '~/hooks/stores';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useLandscape } from '~/hooks/useLandscape';
+import { ALARM_MESSAGE } from '~/presentation/drive';
+import { spoken } from '~/presentation/message';
+import { smsProgress } from '~/presentation/smsReport';
+import { palettes } from '~/theme/colors';
+import { spacing } from '~/theme/tokens';
+
+import { AlarmFlash } from './AlarmFlash';
+import { AwakeButton } from './AwakeButton';
+
+/** On a narrower phone, the sign gives its room to the SMS status. */
+const ROOMY_SIDE = 360;
+
+export function AlertOverlay() {
+  const landscape = useLandscape();
+  const { width, height } = useSafeAreaFrame();
+  const dismissAlarm = useDrive((state) => state.dismissAlarm);
+  const progress = useDrive((state) => state.sms);
+  const sms = progress && smsProgress(progress);
+  const showsSign = !sms || Math.min(width, height) >= ROOMY_SIDE;
+  useAnnouncement(
+    (sms ? [ALARM_MESSAGE, sms] : [ALARM_MESSAGE]).map(spoken).join(' '),
+  );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <AlarmFlash />
+      <SafeAreaView style={[styles.halves, landscape && styles.sideBySide]}>
+        <View role="alert" style={styles.words}>
+          {showsSign && (
+            <Icon name={ALARM_MESSAGE.icon} color="onAlarm" size={68} />
+          )}
+          <Text role="heading" variant="shout" color="onAlarm" centered>
+            {ALARM_MESSAGE.title}
+          </Text>
+          <Text variant="title" color="onAlarm" centered>
+            {ALARM_MESSAGE.detail}
+          </Text>
+          {sms && (
+            <View style={styles.sms}>
+              <Icon name={sms.icon} color="onAlarm" />
+              <Text variant="bodyStrong" color="onAlarm">
+                {spoken(sms)}
+              </Text>
+            </View>
+          )}
+        </View>
+        <AwakeButton onPress={dismissAlarm} />
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { backgroundColor: palettes.dark.alarm },
+  halves: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+  words: {
+    flex: 1.3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
+  sms: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    backgroundColor: palettes.dark.scrim,
+    borderRadius: 20,
+  },
+});

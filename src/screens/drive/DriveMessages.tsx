@@ -1,0 +1,38 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Callout } from '~/components/kit';
+import { Notices } from '~/components/Notices';
+import { useDrive } from '~/hooks/stores';
+import { BANNERS } from '~/presentation/drive';
+import { smsProgress } from '~/presentation/smsReport';
+import { spacing } from '~/theme/tokens';
+
+import { DriveBanner } from './DriveBanner';
+
+/** Takes the room that is left, so that no message can push a control away. */
+export function DriveMessages() {
+  const ringing = useDrive(({ view }) => view?.alarmRinging);
+  const banner = useDrive(({ view }) => view?.banner);
+  const sms = useDrive((state) => state.sms);
+  return (
+    <ScrollView
+      tabIndex={0}
+      style={styles.room}
+      contentContainerStyle={styles.stack}
+    >
+      {/* Nothing is announced over "Wake up": these wait for the dismissal. */}
+      {!ringing && (
+        <>
+          {banner && <DriveBanner message={BANNERS[banner]} />}
+          <Notices />
+          {sms && <Callout announced message={smsProgress(sms)} />}
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  stack: { gap: spacing.xs },
+});
