@@ -90,6 +90,8 @@ export const BLINK = {
   /** Shares of the driver's open level. */
   edgeShare: 0.8,
   dipShare: 0.5,
+  /** Four frames. The bottom of a shorter blink often falls between two. */
+  shapeSeenMs: 400,
   /** A longer lid movement is a closure. */
   maxMs: 800,
   openLevelWindowMs: MINUTE_MS,

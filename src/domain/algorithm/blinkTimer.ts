@@ -2,13 +2,15 @@ import { BLINK, EYES } from '../constants';
 import { clamp } from '../numbers';
 import { trackOpenLevel, type OpenLevel } from './openLevel';
 
-type Reading = { t: number; openness: number };
+type Point = { t: number; openness: number };
+
+/** `area` is openness summed over time, from which its average follows. */
+type LidMovement = { from: number; lowest: number; area: number };
 
 export type BlinkTimer = {
   level: OpenLevel | null;
-  last: Reading | null;
-  /** The lid movement under way. */
-  movement: { from: number; lowest: number } | null;
+  last: Point | null;
+  movement: LidMovement | null;
 };
 
 export const IDLE_BLINK_TIMER: BlinkTimer = {
@@ -17,9 +19,37 @@ export const IDLE_BLINK_TIMER: BlinkTimer = {
   movement: null,
 };
 
-function crossingTime(from: Reading, to: Reading, edge: number): number {
+function crossing(from: Point, to: Point, edge: number): Point {
   const share = (edge - from.openness) / (to.openness - from.openness || 1);
-  return from.t + clamp(share, 0, 1) * (to.t - from.t);
+  return { t: from.t + clamp(share, 0, 1) * (to.t - from.t), openness: edge };
+}
+
+function move(
+  movement: LidMovement | null,
+  from: Point,
+  to: Point,
+): LidMovement {
+  const sofar = movement ?? { from: from.t, lowest: from.openness, area: 0 };
+  return {
+    from: sofar.from,
+    lowest: Math.min(sofar.lowest, to.openness),
+    area: sofar.area + ((from.openness + to.openness) / 2) * (to.t - from.t),
+  };
+}
+
+/**
+ * In a look down the lids hover about half open, and one noisy reading takes
+ * them below half. So a movement long enough to show its shape must be below
+ * half on average.
+ */
+function blinkLength(
+  movement: LidMovement,
+  until: number,
+  openLevel: number,
+): number | null {
+  const ms = until - movement.from;
+  const depth = ms < BLINK.shapeSeenMs ? movement.lowest : movement.area / ms;
+  return ms < BLINK.maxMs && depth < openLevel * BLINK.dipShare ? ms : null;
 }
 
 /** Takes one sample, and gives the length of the blink that it completes. */
@@ -43,14 +73,17 @@ export function timeBlinks(
 
   const edge = level.value * BLINK.edgeShare;
   if (openness < edge && (movement || last.openness >= edge)) {
-    const from = movement?.from ?? crossingTime(last, now, edge);
-    const lowest = Math.min(movement?.lowest ?? 1, openness);
-    return { timer: { ...atRest, movement: { from, lowest } }, blinkMs: null };
+    const from = movement ? last : crossing(last, now, edge);
+    return {
+      timer: { ...atRest, movement: move(movement, from, now) },
+      blinkMs: null,
+    };
   }
   if (!movement) return { timer: atRest, blinkMs: null };
 
-  const ms = crossingTime(last, now, edge) - movement.from;
-  const isBlink =
-    ms < BLINK.maxMs && movement.lowest < level.value * BLINK.dipShare;
-  return { timer: atRest, blinkMs: isBlink ? ms : null };
+  const end = crossing(last, now, edge);
+  return {
+    timer: atRest,
+    blinkMs: blinkLength(move(movement, last, end), end.t, level.value),
+  };
 }
