@@ -1,8 +1,11 @@
 import {
+  getExampleNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
+  type PhoneNumber,
 } from 'libphonenumber-js';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 
 import { CONTACTS } from '../constants';
 
@@ -19,6 +22,18 @@ const PROBLEMS = {
 
 export type ParsedPhone =
   { phone: string; problem?: never } | { phone?: never; problem: string };
+
+/**
+ * Short service numbers make "555-0142" a possible length in Canada, and its
+ * like in Britain, India and Australia, though no text would reach it.
+ */
+function lacksDigits(number: PhoneNumber): boolean {
+  const [country] = number.getPossibleCountries();
+  const mobile = country && getExampleNumber(country, mobileExamples);
+  return (
+    !!mobile && !number.isValid() && number.number.length < mobile.number.length
+  );
+}
 
 /** Reads a number as people type, paste or store it, and gives its E.164 form. */
 export function parsePhone(input: string, region: string | null): ParsedPhone {
@@ -48,7 +63,9 @@ export function parsePhone(input: string, region: string | null): ParsedPhone {
   const lengthProblem = validatePhoneNumberLength(text, options);
   if (!parsed?.isPossible() || lengthProblem)
     return { problem: PROBLEMS[lengthProblem ?? 'INVALID_LENGTH'] };
-  return { phone: parsed.number };
+  return lacksDigits(parsed)
+    ? { problem: PROBLEMS.TOO_SHORT }
+    : { phone: parsed.number };
 }
 
 /** `+12025550142` as `+1 202 555 0142`. */
