@@ -50,7 +50,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withPrivateAndroid',
-    // VisionCamera's frames need Android 8.
+    // The face detector needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-audio',

@@ -84,6 +84,20 @@ describe('the session', () => {
     expect(native.running).toBe(false);
   });
 
+  it('turns the frames with the mount, but not for a pothole', async () => {
+    await drive();
+    for (const [orientation, ms] of [
+      ['left', 1_000],
+      ['down', 400],
+      ['left', 1_000],
+    ]) {
+      act(() => native.turnPhone(orientation));
+      await pass(ms);
+      expect(native.output.outputOrientation).toBe('left');
+    }
+    expect(native.configure).toHaveBeenCalledTimes(1);
+  });
+
   it('starts again after an error, which does not end the drive', async () => {
     const { onFatal } = await drive();
     act(() => native.breakSession(new Error('Media services were reset')));

@@ -67,6 +67,14 @@ describe('the alarm is heard', () => {
     expect(audio.player.holdsService).toBe(isAndroid);
   });
 
+  it('when it is muted in the background, with no timer running', async () => {
+    await ringing();
+    audio.volume = 0;
+    audio.player.report({});
+    await settle();
+    expectLoudAlarm();
+  });
+
   it('as soon as a call lets go of the audio session', async () => {
     audio.sessionRefused = true;
     await ringing();

@@ -9,6 +9,7 @@ import {
 
 import { isInForeground, onForegroundChange } from '../foreground';
 import { FRAMES_A_SECOND } from './frameWorklet';
+import { useMountOrientation } from './useMountOrientation';
 
 const RESTART_AFTER_MS = 1_000;
 
@@ -41,6 +42,7 @@ export const FrontCamera = memo(function FrontCamera({
     onFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
+  useMountOrientation(frames);
 
   return (
     <Camera
@@ -52,8 +54,7 @@ export const FrontCamera = memo(function FrontCamera({
       constraints={[{ resolutionBias: frames }, { fps: FRAMES_A_SECOND }]}
       // Under "auto", a frame does not say whether it is a mirror image.
       mirrorMode="on"
-      // By gravity, so that a sideways mount works under rotation lock too.
-      orientationSource="device"
+      orientationSource="custom"
       // Android's default SurfaceView is not clipped or faded with its parent.
       implementationMode="compatible"
       onError={(error) => {

@@ -10,6 +10,8 @@ type PlaybackOptions = {
   loop: boolean;
   /** The player's own volume, from 0 to 1. */
   gain: number;
+  /** Called again and again: a Bluetooth drop can land on a muted speaker. */
+  raiseVolume(): void;
   onFinish(): void;
   /** The file did not load, or the player died. `keepPlaying` makes a new one. */
   onError(error: unknown): void;
@@ -30,6 +32,7 @@ export function createPlayback({
   file,
   loop,
   gain,
+  raiseVolume,
   onFinish,
   onError,
 }: PlaybackOptions): Playback {
@@ -77,6 +80,7 @@ export function createPlayback({
   }
 
   function keepPlaying() {
+    raiseVolume();
     try {
       player ??= open();
       player.volume = gain;

@@ -61,17 +61,12 @@ export function createSpeaker(): Speaker {
         file: FILES[sound],
         loop,
         gain,
+        raiseVolume: () => volume.raiseTo(floor),
         onFinish: stop,
         onError: loop ? warnThat('The sound did not load.') : giveUp,
       });
 
-      // Each output has its own volume, so a Bluetooth drop can land on zero.
-      function keepAudible() {
-        volume.raiseTo(floor);
-        playback.keepPlaying();
-      }
-
-      const checks = setInterval(keepAudible, CHECK_EVERY_MS);
+      const checks = setInterval(playback.keepPlaying, CHECK_EVERY_MS);
       const limit = loop
         ? undefined
         : setTimeout(
@@ -85,7 +80,7 @@ export function createSpeaker(): Speaker {
         resolve();
         playback.release();
       };
-      keepAudible();
+      playback.keepPlaying();
     });
 
   return {

@@ -25,9 +25,17 @@ jest.mock('react-native-vision-camera-worklets', () => ({
   },
 }));
 jest.mock('expo-asset', () => ({
-  Asset: Object.assign(class {}, {
-    fromModule: (file) => ({ downloadAsync: () => mockNative.download(file) }),
-  }),
+  Asset: class Asset {
+    static fromModule = (file) => Object.assign(new Asset(), { file });
+
+    async downloadAsync() {
+      return Object.assign(
+        this,
+        { downloaded: true },
+        await mockNative.download(this.file),
+      );
+    }
+  },
 }));
 jest.mock('../../../../assets/models/detector.tflite', () => 'detector');
 jest.mock('../../../../assets/models/trunk.tflite', () => 'trunk');
@@ -60,12 +68,20 @@ const mockHybrids = {
     }),
     createCameraSession: async () => session,
     createOrientationManager: () => ({
-      startOrientationUpdates: jest.fn(),
+      startOrientationUpdates(listener) {
+        mockNative.turnPhone = (orientation) =>
+          listener((this.currentOrientation = orientation));
+      },
       stopOrientationUpdates: jest.fn(),
     }),
     createPreviewOutput: () => ({}),
     createFrameOutput: (options) =>
-      (mockNative.output = { options, setOnFrameDroppedCallback: jest.fn() }),
+      (mockNative.output = {
+        options,
+        // A hybrid object's properties are accessors, which JSON does not see.
+        toJSON: () => ({}),
+        setOnFrameDroppedCallback: jest.fn(),
+      }),
   },
   AssetLoader: { loadAsset: async (url) => url },
   TfliteModule: {
