@@ -4,7 +4,7 @@ const HEADER_BYTES = 44;
 /** Long enough to keep a note's edge from clicking, too short to hear. */
 const EDGE_SEC = 0.003;
 
-export type Note = {
+type Note = {
   startSec: number;
   lengthSec: number;
   hz: number;
