@@ -11,4 +11,10 @@ export type EyeSample = {
   rightOpen: number | null;
   faceFound: boolean;
   reason?: UnreadableReason;
+  /**
+   * The wider lid gap, from 0 (shut) to about 1 (this driver's usual), where it
+   * was measured. Openness is a steep curve of it that hides the start and end
+   * of a blink, so blinks are timed on this.
+   */
+  lidGap?: number;
 };

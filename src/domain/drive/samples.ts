@@ -69,9 +69,10 @@ export function takeSample(turn: Turn, sample: EyeSample): void {
   const before = watch.sight;
   const reading = readSample(sample);
   const { openness } = reading;
+  const lidGap = openness === null ? null : (sample.lidGap ?? openness);
 
   watch.sight = see(before, t, reading);
-  watch.study = studyEyes(watch.study, t, openness);
+  watch.study = studyEyes(watch.study, t, lidGap);
   if (openness !== null) clearSlump(turn);
   if (watch.closure) passTime(turn, watch.closure, before);
   if (openness !== null) followLids(turn, lidsOf(openness));
