@@ -12,8 +12,10 @@ const logic = {
   moduleNameMapper,
   testMatch: ['<rootDir>/tests/**/*.spec.ts'],
   testPathIgnorePatterns: [...NEEDS_REACT_NATIVE, '<rootDir>/tests/e2e/'],
+  // LiteRT.js ships only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!@litertjs/)'],
   transform: {
-    '\\.tsx?$': [
+    '\\.[jt]sx?$': [
       'babel-jest',
       {
         presets: [
