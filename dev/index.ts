@@ -1,12 +1,13 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
-import { showWorkbench } from './page/workbench';
+import { App } from '~/App';
 
-// The page loads itself again in a frame the size of a phone. With a window of
-// its own, the app measures the phone and keeps its dialogs inside it.
-if (window.frameElement) {
-  import('./page/launch').then(({ launch }) => registerRootComponent(launch()));
-} else {
-  showWorkbench();
-}
+import { createBrowserPhone } from './browser/services';
+import { mountWorkbench } from './page/mountWorkbench';
+
+const services = createBrowserPhone();
+
+mountWorkbench(services);
+registerRootComponent(() => createElement(App, { services }));

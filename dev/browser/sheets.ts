@@ -32,3 +32,10 @@ export function ask<const Value>(
     sheets.setState((open) => [...open, sheet], true);
   });
 }
+
+export function confirm(wording: Wording, yes: string): Promise<boolean> {
+  return ask(wording, [
+    { label: yes, value: true, primary: true },
+    { label: 'Not now', value: false },
+  ]);
+}

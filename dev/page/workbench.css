@@ -1,6 +1,4 @@
-/* The app's window loads these styles too, so every rule is scoped. */
-.workbench {
-  color-scheme: light dark;
+html {
   --desk: light-dark(#dfe2ea, #0b1020);
   --ground: light-dark(#f2f3f7, #0d1019);
   --card: light-dark(#ffffff, #151923);
@@ -13,12 +11,26 @@
   --error: light-dark(#b92a22, #ff9b95);
   --amber: #ffb340;
   --on-amber: #1b1200;
-  --short-side: 390px;
-  --long-side: 844px;
 
-  display: flex;
-  margin: 0;
+  height: 100%;
+  overflow: hidden;
   background: var(--desk);
+}
+
+/* The phone's screen. Containment keeps the app's dialogs inside it. */
+body {
+  height: 100%;
+  margin: 0;
+  contain: strict;
+  background: var(--ground);
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+#workbench {
   color: var(--text);
   font:
     13px/1.4 Inter,
@@ -26,86 +38,43 @@
     sans-serif;
 }
 
-#phone {
-  position: relative;
-  width: 100%;
-  height: 100%;
-  overflow: hidden;
-  background: var(--ground);
-
-  iframe {
-    display: block;
-    width: 100%;
-    height: 100%;
-    border: 0;
-  }
-}
-
-#sheets {
-  .scrim {
-    position: absolute;
-    inset: 0;
-    display: flex;
-    align-items: end;
-    justify-content: center;
-    background: #0008;
-  }
-
-  .sheet {
-    display: grid;
-    gap: 10px;
-    box-sizing: border-box;
-    width: min(100%, 480px);
-    max-height: 100%;
-    padding: 20px 16px;
-    overflow: auto;
-    border-radius: 20px 20px 0 0;
-    outline: 0;
-    background: var(--card);
-    font-size: 15px;
-  }
-
-  h2 {
-    font-size: 20px;
-  }
-
-  button {
-    min-height: 48px;
-    border-radius: 12px;
-  }
-}
-
-/* With room to spare, the app sits in a phone's frame beside the panel. */
+/*
+ * With room to spare, the page shrinks to a phone beside the panel. It has to
+ * be the root element, which is what the app's safe area measures.
+ */
 @media (min-width: 960px) {
-  .workbench {
-    align-items: center;
-    justify-content: center;
-    gap: clamp(24px, 3vw, 56px);
-    padding: 0 20px;
+  html[data-size] {
+    --short-side: 390px;
+    --long-side: 844px;
+    --across: var(--short-side);
+    --down: var(--long-side);
+    --panel-width: 420px;
+    --gap: 40px;
+    --beside: calc(var(--gap) + var(--panel-width));
+    --phone-width: min(var(--across), 100vw - var(--beside) - 40px);
+    --phone-height: min(var(--down), 100vh - 40px);
+    --side-margin: calc((100vw - var(--phone-width) - var(--beside)) / 2);
+
+    width: var(--phone-width);
+    height: var(--phone-height);
+    margin: calc((100vh - var(--phone-height)) / 2) 0 0 var(--side-margin);
 
     &[data-size='small'] {
       --short-side: 320px;
       --long-side: 568px;
     }
+
+    &[data-mount='landscape'] {
+      --across: var(--long-side);
+      --down: var(--short-side);
+    }
   }
 
-  #phone {
-    width: var(--short-side);
-    height: var(--long-side);
-    max-height: calc(100% - 40px);
+  [data-size] body {
     border-radius: 28px;
     box-shadow:
       0 0 0 9px #020308,
       0 0 0 11px #3a4357,
       0 24px 64px #0007;
-
-    [data-mount='landscape'] & {
-      width: var(--long-side);
-      height: var(--short-side);
-    }
-  }
-
-  #panel {
-    flex: 0 0 400px;
   }
 }

@@ -5,16 +5,16 @@ import { cameraControls } from '../browser/camera/controls';
 const shut = () => cameraControls.setState({ eyesShut: true });
 const open = () => cameraControls.setState({ eyesShut: false });
 
-export function listenForCloseKey(target: Window): void {
+export function listenForCloseKey(): void {
   const isCloseKey = ({ key }: KeyboardEvent) => key === 'c' || key === 'C';
-  target.addEventListener(
+  window.addEventListener(
     'keydown',
     (event) => {
       if (isCloseKey(event) && !event.ctrlKey && !event.metaKey) shut();
     },
     true,
   );
-  target.addEventListener(
+  window.addEventListener(
     'keyup',
     (event) => {
       if (isCloseKey(event)) open();
@@ -22,9 +22,7 @@ export function listenForCloseKey(target: Window): void {
     true,
   );
   // A key that is let go in another window is never heard of.
-  target.addEventListener('blur', () => {
-    if (!window.parent.document.hasFocus()) open();
-  });
+  window.addEventListener('blur', open);
 }
 
 export function CloseEyes({ className }: { className: string }) {

@@ -20,20 +20,19 @@ export function Outputs({ phone }: PhoneProps) {
   const { looping, buzzes } = useStore(phone.vibrator.controls);
   return (
     <div className="readouts">
-      <Readout label="Models">
-        {eyes}
-        <small>0 shut, 1 open</small>
-      </Readout>
-      <Readout label="Speaker" loud={playing}>
-        {sound && playing ? SOUNDS[sound] : 'Silent'}
-        <small>
-          {sound ? `Last: ${SOUNDS[sound].toLowerCase()}` : 'No sound yet'}
-        </small>
-      </Readout>
-      <Readout label="Vibration" loud={looping}>
-        {looping ? 'Vibrating' : 'Still'}
-        <small>Buzzes: {buzzes}</small>
-      </Readout>
+      <Readout label="Models" value={eyes} note="0 shut, 1 open" />
+      <Readout
+        label="Speaker"
+        value={sound && playing ? SOUNDS[sound] : 'Silent'}
+        note={sound ? `Last: ${SOUNDS[sound].toLowerCase()}` : 'No sound yet'}
+        loud={playing}
+      />
+      <Readout
+        label="Vibration"
+        value={looping ? 'Vibrating' : 'Still'}
+        note={`Buzzes: ${buzzes}`}
+        loud={looping}
+      />
     </div>
   );
 }

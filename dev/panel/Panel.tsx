@@ -3,16 +3,20 @@ import { flushSync } from 'react-dom';
 import { useStore } from 'zustand';
 
 import { cameraControls } from '../browser/camera/controls';
+import { sheets } from '../browser/sheets';
 import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
 import { CloseEyes } from './CloseEyes';
-import { FrameSection } from './FrameSection';
 import type { PhoneProps } from './kit';
 import { LocationSection } from './LocationSection';
 import { Outputs } from './Outputs';
 import { PermissionsSection } from './PermissionsSection';
+import { ShapeSection } from './ShapeSection';
 import { SmsSection } from './SmsSection';
 import { StorageSection } from './StorageSection';
+
+/** Only the browser's top layer reaches beyond the phone's screen. */
+const raise = (panel: HTMLElement | null) => panel?.showPopover();
 
 export function Panel({ phone }: PhoneProps) {
   // On a wide window the panel shows either way.
@@ -34,8 +38,17 @@ export function Panel({ phone }: PhoneProps) {
     [phone],
   );
 
+  // On a narrow window the panel would hide a sheet that it has opened.
+  useEffect(() => sheets.subscribe(() => setOpen(false)), []);
+
   return (
-    <aside aria-label="Dev panel" data-open={open}>
+    <aside
+      ref={raise}
+      id="panel"
+      popover="manual"
+      aria-label="Dev panel"
+      data-open={open}
+    >
       <div className="edge">
         <button
           className="handle"
@@ -62,7 +75,7 @@ export function Panel({ phone }: PhoneProps) {
           <SmsSection phone={phone} />
           <LocationSection phone={phone} />
           <StorageSection phone={phone} />
-          <FrameSection />
+          <ShapeSection />
         </div>
       </div>
     </aside>

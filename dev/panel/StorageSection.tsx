@@ -1,34 +1,42 @@
-import { ask } from '../browser/sheets';
+import { confirm } from '../browser/sheets';
 import { packingStore } from '../browser/store';
 import { loadSampleDrives } from '../sampleData/loadSampleDrives';
 import { Actions, Choice, Section, type PhoneProps } from './kit';
 
-const A_MONTH = 24;
+const DRIVES_IN_A_MONTH = 24;
 
-/** The app reads its store at launch, so a change behind its back needs a new one. */
-function thenRelaunch(change: () => void): () => Promise<void> {
-  return async () => {
-    const confirmed = await ask(
-      {
-        title: 'Change the stored data?',
-        body: 'This overwrites what the app has stored in this browser, and relaunches it.',
-      },
-      [
-        { label: 'Overwrite', value: true, primary: true },
-        { label: 'Cancel', value: false },
-      ],
-    );
-    if (!confirmed) return;
-    change();
-    window.parent.location.reload();
+async function reinstall(): Promise<void> {
+  const question = {
+    title: 'Reinstall the app?',
+    body: 'This clears all that the app and the panel have stored in this browser.',
   };
+  if (!(await confirm(question, 'Reinstall'))) return;
+  localStorage.clear();
+  location.reload();
 }
 
 export function StorageSection({ phone: { clock, store } }: PhoneProps) {
-  const load = (count: number) =>
-    thenRelaunch(() => loadSampleDrives(packingStore, clock.now(), count));
+  const load = (count: number) => async () => {
+    const question = {
+      title: 'Load sample drives?',
+      body: 'They replace the stored drives and what Auto has learned. Settings and contacts stay.',
+    };
+    if (!(await confirm(question, 'Replace'))) return;
+    loadSampleDrives(packingStore, clock.now(), count);
+    // The app reads its store at launch.
+    location.reload();
+  };
+
   return (
     <Section title="Storage">
+      <Actions
+        label="Samples"
+        actions={{
+          'A month': load(DRIVES_IN_A_MONTH),
+          '50 drives': load(50),
+          '5,000 drives': load(5000),
+        }}
+      />
       <Choice
         label="Writes"
         store={store.controls}
@@ -36,18 +44,8 @@ export function StorageSection({ phone: { clock, store } }: PhoneProps) {
         options={{ Work: false, Fail: true }}
       />
       <Actions
-        label="Sample drives"
-        actions={{
-          'A month': load(A_MONTH),
-          '50 drives': load(50),
-          '5,000 drives': load(5000),
-        }}
-      />
-      <Actions
         label="Start over"
-        actions={{
-          'Reinstall the app': thenRelaunch(() => localStorage.clear()),
-        }}
+        actions={{ 'Reinstall the app': reinstall }}
       />
       <p>Reloading the page kills the app and launches it again.</p>
     </Section>

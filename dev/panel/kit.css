@@ -1,4 +1,4 @@
-.workbench {
+#workbench {
   h1,
   h2,
   p,

@@ -22,20 +22,23 @@ export function Section({
 
 export function Readout({
   label,
+  value,
+  note,
   loud,
-  children,
 }: {
   label: string;
+  value: string;
+  note: string;
   loud?: boolean;
-  children: ReactNode;
 }) {
   const id = useId();
   return (
     <div className="readout" data-loud={loud}>
       <label htmlFor={id}>{label}</label>
       <output id={id} aria-live="off">
-        {children}
+        {value}
       </output>
+      <small>{note}</small>
     </div>
   );
 }

@@ -1,4 +1,13 @@
-#panel {
+#workbench #panel {
+  width: auto;
+  height: auto;
+  margin: 0;
+  padding: 0;
+  overflow: visible;
+  border: 0;
+  background: none;
+  color: inherit;
+
   .drawer {
     display: flex;
     flex-direction: column;
@@ -51,11 +60,15 @@
   }
 
   @media (min-width: 960px) {
+    inset: 0 var(--side-margin) 0 auto;
+    align-content: center;
+
     .edge {
       display: none;
     }
 
     .drawer {
+      width: var(--panel-width);
       height: min(864px, 100vh - 20px);
       border: 1px solid var(--line);
       border-radius: 20px;
@@ -64,16 +77,7 @@
 
   /* The app fills a narrow window, and the handles keep within its gutter. */
   @media not (min-width: 960px) {
-    > p {
-      position: fixed;
-      inset: 45% 16px;
-      text-align: center;
-    }
-
-    aside {
-      position: fixed;
-      inset: 0 0 0 auto;
-    }
+    inset: 0 0 0 auto;
 
     .drawer {
       width: min(400px, 100vw - 24px);

@@ -23,8 +23,9 @@ export function runExpo(
 
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), command, DEV_ROOT, ...options],
+    [require.resolve('expo/bin/cli'), command, ...options],
     {
+      cwd: DEV_ROOT,
       stdio,
       env: {
         ...process.env,

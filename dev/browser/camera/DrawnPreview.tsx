@@ -9,13 +9,13 @@ const LID_STEPS = 10;
 const drawings = new Map<string, GreyFrame>();
 
 /** Drawing costs more than the models do, so each look is drawn once. */
-function drawingAt(t: number): GreyFrame {
+function drawingAt(t: number, landscape: boolean): GreyFrame {
   const { eyesShut, fault } = cameraControls.getState();
   const look = {
     lidOpen: eyesShut ? 0 : Math.round(restedLids(t) * LID_STEPS) / LID_STEPS,
     light: fault === 'dark' ? DARKNESS : 1,
     present: fault !== 'face_gone',
-    ...(innerWidth > innerHeight && {
+    ...(landscape && {
       width: 640,
       height: 480,
       size: 0.8,
@@ -46,7 +46,7 @@ function film(canvas: HTMLCanvasElement): () => void {
   let painted: GreyFrame | null = null;
   cameraControls.setState({
     capture(t) {
-      const frame = drawingAt(t);
+      const frame = drawingAt(t, canvas.clientWidth > canvas.clientHeight);
       if (frame !== painted) paint(canvas, frame);
       painted = frame;
       return frame;

@@ -1,4 +1,4 @@
-import { ask } from '../sheets';
+import { confirm } from '../sheets';
 import { cameraControls } from './controls';
 import type { Feed } from './VideoPreview';
 
@@ -7,15 +7,12 @@ export const ABOUT_DRAWN_DRIVER =
 
 async function offerDrawnDriver(error: unknown): Promise<void> {
   const missing = error instanceof Error && error.name === 'NotFoundError';
-  const accepted = await ask(
+  const accepted = await confirm(
     {
       title: missing ? 'No webcam found' : 'The webcam did not open',
       body: ABOUT_DRAWN_DRIVER,
     },
-    [
-      { label: 'Use the drawn driver', value: true, primary: true },
-      { label: 'Not now', value: false },
-    ],
+    'Use the drawn driver',
   );
   if (accepted) cameraControls.setState({ source: 'drawn' });
 }
