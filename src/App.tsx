@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -14,7 +13,7 @@ import { RootNavigator } from '~/navigation/RootNavigator';
 import { CrashScreen } from '~/screens/CrashScreen';
 import type { Services } from '~/services/types';
 import { createRuntime, type Runtime } from '~/state/runtime';
-import { fonts } from '~/theme/typography';
+import { fonts } from '~/theme/fonts';
 
 // Android can mount the app anew in a process that is still running. A drive,
 // and its alarm, must then come back with the screens.
@@ -28,7 +27,7 @@ function runtimeFor(services: Services): Runtime {
 
 export function App({ services }: { services: Services }) {
   const runtime = runtimeFor(services);
-  const [fontsLoaded, fontError] = useFonts({ ...fonts, ...Ionicons.font });
+  const [fontsLoaded, fontError] = useFonts(fonts);
   if (!fontsLoaded && !fontError) return null;
 
   return (

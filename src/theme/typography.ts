@@ -1,11 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+import type { Typeface } from './fonts';
 
-const face = (fontFamily: keyof typeof fonts) => (fontSize: number) =>
+const face = (fontFamily: Typeface) => (fontSize: number) =>
   ({
     fontFamily,
     fontSize,
@@ -37,4 +34,8 @@ export type TextVariant = keyof typeof typeRamp;
  * How far text follows the system size. Headlines are large already, and Drive
  * cannot scroll, so both grow less.
  */
-export const maxFontScale = { reading: 2, glance: 1.3 } as const;
+export function maxFontScale(variant: TextVariant, inCar = false): number {
+  return inCar || typeRamp[variant].fontSize >= typeRamp.title.fontSize
+    ? 1.3
+    : 2;
+}

@@ -36,7 +36,7 @@ export function Field({ label, error, confirmation, ...input }: Props) {
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
-        maxFontSizeMultiplier={maxFontScale.reading}
+        maxFontSizeMultiplier={maxFontScale('body')}
         style={[styles.input, error !== undefined && styles.invalid]}
         {...input}
       />

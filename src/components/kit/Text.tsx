@@ -22,13 +22,11 @@ export function Text({
   ...rest
 }: Props) {
   const palette = usePalette();
-  const type = typeRamp[variant];
-  const glance = use(InCar) || type.fontSize >= typeRamp.title.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale[glance ? 'glance' : 'reading']}
+      maxFontSizeMultiplier={maxFontScale(variant, use(InCar))}
       style={[
-        type,
+        typeRamp[variant],
         styles.wrapping,
         { color: palette[color] },
         centered && styles.centered,
