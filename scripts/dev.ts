@@ -25,11 +25,15 @@ async function choosePort(choice: string | undefined): Promise<number> {
   return port;
 }
 
-function answers(address: string): Promise<boolean> {
-  return fetch(address).then(
-    (response) => response.ok,
-    () => false,
+/** Metro builds on the first request, which should not be the reader's. */
+async function buildOnceUp(address: string): Promise<void> {
+  const page = await fetch(address).then(
+    (response) => response.text(),
+    () => '',
   );
+  const bundle = /<script src="([^"]+)"/.exec(page)?.[1];
+  if (!bundle) return sleep(POLL_MS).then(() => buildOnceUp(address));
+  await (await fetch(address + bundle)).arrayBuffer();
 }
 
 async function main(): Promise<void> {
@@ -41,7 +45,8 @@ async function main(): Promise<void> {
   );
 
   const address = `http://localhost:${port}`;
-  while (!(await answers(address))) await sleep(POLL_MS);
+  console.log('Building Nightjar. The first time takes up to a minute.');
+  await buildOnceUp(address);
   console.log(`\nNightjar is running at ${address} (Ctrl+C stops it).\n`);
 }
 

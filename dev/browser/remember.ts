@@ -4,12 +4,19 @@ import type { StoreApi } from 'zustand';
 export function remember<State>(
   name: string,
   store: StoreApi<State>,
-  fields: (keyof State)[],
+  fields: (keyof State & string)[],
 ): void {
   const key = `panel/${name}`;
-  store.setState(JSON.parse(localStorage.getItem(key) ?? '{}'));
+  try {
+    store.setState({ ...JSON.parse(localStorage.getItem(key) ?? '{}') });
+  } catch {
+    console.warn(`${key} in localStorage is damaged, and was ignored.`);
+  }
+
+  let stored = JSON.stringify(store.getState(), fields);
   store.subscribe((state) => {
-    const kept = fields.map((field) => [field, state[field]]);
-    localStorage.setItem(key, JSON.stringify(Object.fromEntries(kept)));
+    const kept = JSON.stringify(state, fields);
+    if (kept !== stored) localStorage.setItem(key, kept);
+    stored = kept;
   });
 }

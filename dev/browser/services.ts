@@ -8,6 +8,7 @@ import { createStandInLocator } from '../standIns/locator';
 import { createStandInPermission } from '../standIns/permission';
 import { createStandInVibrator } from '../standIns/silentOutputs';
 import { createStandInSms } from '../standIns/sms';
+import { holdBackButton } from './backButton';
 import { createBrowserEyes } from './camera/eyeSource';
 import { Preview } from './camera/Preview';
 import { hasPicture } from './camera/webcam';
@@ -51,10 +52,20 @@ function createAddressBook() {
   return { ...book, pick };
 }
 
+function createDevice() {
+  const device = createStandInDevice();
+  // The app keeps the screen on for exactly as long as a drive lasts.
+  function keepScreenOn() {
+    const releases = [device.keepScreenOn(), holdBackButton()];
+    return () => releases.forEach((release) => release());
+  }
+  return { ...device, keepScreenOn };
+}
+
 /** A phone made of the browser's camera, audio and storage, and stand-ins for the rest. */
 export function createBrowserPhone() {
   const clock = createBrowserClock();
-  const device = createStandInDevice();
+  const device = createDevice();
   const foreground = createForeground(device.setForeground);
   const services = {
     addressBook: createAddressBook(),

@@ -13,7 +13,12 @@ function pack(value: string): string {
 
 function unpack(value: string): string {
   if (!value.startsWith(PACKED)) return value;
-  return strFromU8(inflateSync(strToU8(value.slice(PACKED.length), true)));
+  try {
+    return strFromU8(inflateSync(strToU8(value.slice(PACKED.length), true)));
+  } catch {
+    // A damaged value is the app's to deal with, as it is on a phone.
+    return value;
+  }
 }
 
 const plain: KeyValueStore = {

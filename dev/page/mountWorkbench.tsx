@@ -3,8 +3,8 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { createRoot } from 'react-dom/client';
 
 import { assetUrl } from '../browser/assetUrl';
+import { listenForCloseKey, wakeWhenShaken } from '../browser/camera/dozing';
 import type { BrowserPhone } from '../browser/services';
-import { listenForCloseKey } from '../panel/CloseEyes';
 import { Panel } from '../panel/Panel';
 import { Sheets } from '../panel/Sheets';
 import { shapePageAsPhone } from './phoneShape';
@@ -25,6 +25,7 @@ export function mountWorkbench(phone: BrowserPhone): void {
   }
   shapePageAsPhone();
   listenForCloseKey();
+  wakeWhenShaken(phone.vibrator.controls);
 
   const container = document.createElement('div');
   container.id = 'workbench';

@@ -65,10 +65,10 @@ export function CameraSection({ phone }: PhoneProps) {
         field="fault"
         options={{
           None: 'none',
-          'Face gone': 'face_gone',
+          'No face': 'face_gone',
           Dark: 'dark',
-          'Frames stall': 'stall',
-          'Fatal error': 'fatal',
+          Stall: 'stall',
+          Fatal: 'fatal',
         }}
       />
       <Choice

@@ -69,9 +69,8 @@ export function ClockSection({ phone }: PhoneProps) {
         }}
       />
       <p>
-        In a drive, skipped time bypasses the models: the app gets ten readings
-        a second of a driver who blinks normally, or of the fault above. Six
-        minutes make a trip count for Auto.
+        Skip 6 min in a drive and it counts for Auto. Skipped time bypasses the
+        models: the app is told of normal blinks, or of the fault above.
       </p>
     </Section>
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { cameraControls } from '../browser/camera/controls';
 import { sheets } from '../browser/sheets';
+import { AddressBookSection } from './AddressBookSection';
 import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
 import { CloseEyes } from './CloseEyes';
@@ -18,14 +19,23 @@ import { StorageSection } from './StorageSection';
 /** Only the browser's top layer reaches beyond the phone's screen. */
 const raise = (panel: HTMLElement | null) => panel?.showPopover();
 
-export function Panel({ phone }: PhoneProps) {
-  // On a wide window the panel shows either way.
-  const [open, setOpen] = useState(false);
-  const permissions = useRef<HTMLDivElement>(null);
+/** Lets a narrow window try the alarm without opening the panel over it. */
+function FloatingCloseEyes({ phone }: PhoneProps) {
+  const ringing = useStore(phone.vibrator.controls, (state) => state.looping);
   const drawnDriverShows = useStore(
     cameraControls,
     ({ source, capture }) => source === 'drawn' && capture !== null,
   );
+  return (
+    drawnDriverShows &&
+    !ringing && <CloseEyes className="floating narrow-only" />
+  );
+}
+
+export function Panel({ phone }: PhoneProps) {
+  // On a wide window the panel shows either way.
+  const [open, setOpen] = useState(false);
+  const permissions = useRef<HTMLDivElement>(null);
 
   useEffect(
     () =>
@@ -48,33 +58,38 @@ export function Panel({ phone }: PhoneProps) {
       popover="manual"
       aria-label="Dev panel"
       data-open={open}
+      onKeyDown={({ key }) => key === 'Escape' && setOpen(false)}
     >
-      <div className="edge">
-        <button
-          className="handle"
-          aria-label="Dev panel"
-          aria-expanded={open}
-          onClick={() => setOpen(!open)}
-        >
-          Dev
-        </button>
-        {drawnDriverShows && !open && <CloseEyes className="handle" />}
-      </div>
+      <button
+        className="handle narrow-only"
+        aria-label="Dev panel"
+        aria-expanded={open}
+        onClick={() => setOpen(!open)}
+      >
+        Dev
+      </button>
+      {!open && <FloatingCloseEyes phone={phone} />}
       <div className="drawer">
         <header>
-          <h1>Dev panel</h1>
-          <p>It plays the phone’s part, and is not in the app.</p>
-          <Outputs phone={phone} />
+          <div>
+            <h2>Dev panel</h2>
+            <p>It plays the phone’s part, and is not in the app.</p>
+          </div>
+          <button className="narrow-only" onClick={() => setOpen(false)}>
+            Hide
+          </button>
         </header>
+        <Outputs phone={phone} />
         <div className="sections">
           <CameraSection phone={phone} />
           <ClockSection phone={phone} />
+          <StorageSection phone={phone} />
+          <SmsSection phone={phone} />
           <div ref={permissions} tabIndex={-1} className="target">
             <PermissionsSection phone={phone} />
           </div>
-          <SmsSection phone={phone} />
           <LocationSection phone={phone} />
-          <StorageSection phone={phone} />
+          <AddressBookSection />
           <ShapeSection />
         </div>
       </div>

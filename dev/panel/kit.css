@@ -1,15 +1,9 @@
 #workbench {
-  h1,
   h2,
   p,
   blockquote {
     margin: 0;
     overflow-wrap: anywhere;
-  }
-
-  h1 {
-    font-size: 17px;
-    font-weight: 600;
   }
 
   h2 {
@@ -67,11 +61,19 @@
     font-weight: 600;
     cursor: pointer;
 
+    small {
+      margin-left: 4px;
+      font-size: 12px;
+    }
+
     &:active {
       opacity: 0.8;
     }
 
     &.primary {
+      --detail: var(--on-amber);
+
+      min-height: 40px;
       border: 0;
       background: var(--amber);
       color: var(--on-amber);
@@ -111,7 +113,7 @@
 
     label {
       position: relative;
-      padding: 6px 10px;
+      padding: 6px;
       border-radius: 8px;
       color: var(--detail);
       text-align: center;
@@ -151,7 +153,6 @@
     }
 
     small {
-      display: block;
       font-size: 11px;
     }
 

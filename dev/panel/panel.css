@@ -16,7 +16,26 @@
   }
 
   header {
-    padding: 14px 12px 12px;
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 4px;
+    padding: 14px 12px 0 14px;
+
+    h2 {
+      font-size: 17px;
+    }
+
+    button {
+      min-height: 44px;
+    }
+  }
+
+  .readouts {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 6px;
+    padding: 10px 12px 12px;
     border-bottom: 1px solid var(--line);
   }
 
@@ -33,13 +52,6 @@
     outline: 2px solid var(--tint);
   }
 
-  .readouts {
-    display: grid;
-    grid-template-columns: repeat(3, 1fr);
-    gap: 6px;
-    margin-top: 10px;
-  }
-
   .outbox {
     display: contents;
 
@@ -49,21 +61,11 @@
     }
   }
 
-  .hold {
-    touch-action: none;
-    user-select: none;
-
-    &[aria-pressed='true'] {
-      background: var(--text);
-      color: var(--ground);
-    }
-  }
-
   @media (min-width: 960px) {
     inset: 0 var(--side-margin) 0 auto;
     align-content: center;
 
-    .edge {
+    .narrow-only {
       display: none;
     }
 
@@ -75,39 +77,52 @@
     }
   }
 
-  /* The app fills a narrow window, and the handles keep within its gutter. */
   @media not (min-width: 960px) {
     inset: 0 0 0 auto;
 
+    .wide-only,
+    &[data-open='false'] .drawer {
+      display: none;
+    }
+
     .drawer {
-      width: min(400px, 100vw - 24px);
+      width: min(420px, 100vw - 24px);
       height: 100%;
       box-shadow: 0 0 48px #0009;
     }
 
-    .wide-only,
-    [data-open='false'] .drawer {
-      display: none;
-    }
-
-    .edge {
+    /* It keeps within the app's gutter, so that it covers no control. */
+    .handle {
       position: absolute;
       top: 28%;
       right: 100%;
-      display: grid;
-      gap: 8px;
-    }
-
-    .handle {
       width: 16px;
       padding: 14px 0;
       border: 0;
       border-radius: 8px 0 0 8px;
-      background: var(--amber);
-      color: var(--on-amber);
+      background: var(--line);
       font-size: 11px;
       line-height: 16px;
       writing-mode: vertical-rl;
+    }
+
+    /* Over the drawn driver's shoulder, clear of Drive's banners and controls. */
+    .floating {
+      --detail: #a9b0c0;
+
+      position: fixed;
+      bottom: 232px;
+      left: 16px;
+      min-height: 44px;
+      padding: 0 14px;
+      border: 1px dashed var(--amber);
+      border-radius: 22px;
+      background: #0b1020;
+      color: var(--amber);
+
+      @media (orientation: landscape) {
+        bottom: 16px;
+      }
     }
   }
 }

@@ -25,7 +25,8 @@
       font-size: 20px;
     }
 
-    button {
+    button,
+    button.primary {
       min-height: 48px;
       border-radius: 12px;
     }

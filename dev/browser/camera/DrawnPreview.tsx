@@ -4,21 +4,24 @@ import type { GreyFrame } from '~/vision/types';
 import { drawDriver } from '../../drawnDriver/drawDriver';
 import { restedLids } from './blinking';
 import { cameraControls, DARKNESS } from './controls';
+import { eyesAreShut } from './dozing';
 
 const LID_STEPS = 10;
 const drawings = new Map<string, GreyFrame>();
 
 /** Drawing costs more than the models do, so each look is drawn once. */
 function drawingAt(t: number, landscape: boolean): GreyFrame {
-  const { eyesShut, fault } = cameraControls.getState();
+  const { fault } = cameraControls.getState();
   const look = {
-    lidOpen: eyesShut ? 0 : Math.round(restedLids(t) * LID_STEPS) / LID_STEPS,
+    lidOpen: eyesAreShut()
+      ? 0
+      : Math.round(restedLids(t) * LID_STEPS) / LID_STEPS,
     light: fault === 'dark' ? DARKNESS : 1,
     present: fault !== 'face_gone',
+    size: 0.8,
     ...(landscape && {
       width: 640,
       height: 480,
-      size: 0.8,
       x: 0.36,
       y: 0.5,
     }),

@@ -16,8 +16,6 @@ export const DARKNESS = 0.02;
 type CameraState = {
   source: Source;
   fault: Fault;
-  /** The drawn driver's eyes are being held shut. */
-  eyesShut: boolean;
   videoName: string | null;
   /** Set by the preview while it is mounted. */
   capture: Capture | null;
@@ -28,9 +26,8 @@ type CameraState = {
 export const cameraControls = createStore<CameraState>(() => ({
   source: 'webcam',
   fault: 'none',
-  eyesShut: false,
   videoName: null,
   capture: null,
   reading: null,
 }));
-remember('camera', cameraControls, ['source', 'fault', 'videoName']);
+remember('camera', cameraControls, ['source', 'videoName']);

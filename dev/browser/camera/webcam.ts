@@ -3,7 +3,7 @@ import { cameraControls } from './controls';
 import type { Feed } from './VideoPreview';
 
 export const ABOUT_DRAWN_DRIVER =
-  'The drawn driver is an illustration that goes through the same models as a real face. It blinks by itself, and its eyes stay shut while you hold the C key or the “Close eyes” button.';
+  'The drawn driver is an illustration that goes through the same models as a real face. During a drive, tap “Close eyes” or hold the C key to set off the alarm.';
 
 async function offerDrawnDriver(error: unknown): Promise<void> {
   const missing = error instanceof Error && error.name === 'NotFoundError';
