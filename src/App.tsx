@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { AppSizeProvider } from '~/components/AppSizeProvider';
 import { RuntimeContext } from '~/hooks/useRuntime';
 import { BackButtonGuard } from '~/navigation/BackButtonGuard';
 import { RootNavigator } from '~/navigation/RootNavigator';
@@ -41,7 +42,9 @@ export function App({ services }: { services: Services }) {
             // The camera went down with the screens.
             onError={() => runtime.drive.getState().abort()}
           >
-            <RootNavigator />
+            <AppSizeProvider>
+              <RootNavigator />
+            </AppSizeProvider>
           </ErrorBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>

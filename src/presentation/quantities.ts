@@ -55,3 +55,10 @@ export function elapsedLabel(sec: number): string {
 export function dotted(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Stops a line from breaking between a number and its unit. */
+export function keepUnits(text: string): string {
+  return text
+    .replace(/(\d) (s|min|h|AM|PM)\b/g, '$1\u00A0$2')
+    .replaceAll('× ', '×\u00A0');
+}

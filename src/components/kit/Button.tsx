@@ -40,7 +40,7 @@ export function Button({
   return (
     <Touchable
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         fill && [

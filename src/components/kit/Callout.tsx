@@ -41,7 +41,7 @@ export function Callout({ message, announced, action, onDismiss }: Props) {
             {detail !== undefined && <Text variant="caption">{detail}</Text>}
           </View>
           {action && (
-            <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Touchable onPress={action.onPress} style={styles.action}>
               <Text variant="detailStrong">{action.title}</Text>
               <Icon
                 name="chevron-forward"

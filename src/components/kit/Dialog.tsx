@@ -36,7 +36,11 @@ export function Dialog({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <Card
           onAccessibilityEscape={onCancel}
           style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}

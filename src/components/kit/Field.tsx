@@ -1,12 +1,14 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useKeyboardShown } from '~/hooks/useKeyboardShown';
 import { radii, sizes, spacing } from '~/theme/tokens';
 import { maxFontScale, typeRamp } from '~/theme/typography';
-import { themedStyles } from '~/theme/useTheme';
+import { themedStyles, usePalette } from '~/theme/useTheme';
 
 import { Icon } from './Icon';
+import { ScrollTarget } from './ScrollTarget';
 import { Text } from './Text';
 
 type Props = TextInputProps & {
@@ -19,12 +21,19 @@ type Props = TextInputProps & {
 
 export function Field({ label, error, confirmation, ...input }: Props) {
   const styles = useStyles();
+  const { primary } = usePalette();
+  const keyboardShown = useKeyboardShown();
+  const [focused, setFocused] = useState(false);
   const note = error ?? confirmation;
   const tone = error ? 'error' : 'good';
   useAnnouncement(note);
 
   return (
-    <View style={styles.field}>
+    <ScrollTarget
+      animated
+      active={focused && keyboardShown}
+      style={styles.field}
+    >
       <Text
         aria-hidden
         variant="captionStrong"
@@ -37,8 +46,21 @@ export function Field({ label, error, confirmation, ...input }: Props) {
         aria-label={label}
         aria-invalid={error !== undefined}
         maxFontSizeMultiplier={maxFontScale('body')}
-        style={[styles.input, error !== undefined && styles.invalid]}
+        selectionColor={primary}
+        style={[
+          styles.input,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
         {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
       />
       {note !== undefined && (
         <View role={error ? 'alert' : 'status'} style={styles.note}>
@@ -51,7 +73,7 @@ export function Field({ label, error, confirmation, ...input }: Props) {
           </Text>
         </View>
       )}
-    </View>
+    </ScrollTarget>
   );
 }
 
@@ -69,6 +91,12 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: sizes.hairline,
     borderRadius: radii.control,
   },
-  invalid: { borderColor: palette.error },
+  focused: {
+    borderColor: palette.tint,
+    outlineColor: palette.tint,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.hairline,
+  },
+  invalid: { borderColor: palette.error, outlineColor: palette.error },
   note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

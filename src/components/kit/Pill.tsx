@@ -16,10 +16,12 @@ export function Pill({
   onPress,
 }: Badge & { onPress?(): void }) {
   const look = [styles.pill, { backgroundColor: usePalette()[`${tone}Fill`] }];
+  // A grey chip would look disabled.
+  const ink = onPress && tone === 'neutral' ? 'text' : tone;
   const content = (
     <>
-      {icon && <Icon name={icon} color={tone} size={iconSizes.inline} />}
-      <Text variant={onPress ? 'detailStrong' : 'captionStrong'} color={tone}>
+      {icon && <Icon name={icon} color={ink} size={iconSizes.inline} />}
+      <Text variant={onPress ? 'detailStrong' : 'captionStrong'} color={ink}>
         {label}
       </Text>
     </>

@@ -11,6 +11,9 @@ type Stat = { label: string; value: string; color?: ColorName };
 /** Above this text size, two tiles no longer fit side by side. */
 const STACK_ABOVE_SCALE = 1.2;
 
+/** Splits a value into numbers and, at the odd places, the smaller words between. */
+const WORDS = /( [a-z]+ ?)/;
+
 export function StatTiles({ stats }: { stats: Stat[] }) {
   const { fontScale } = useWindowDimensions();
   const flexBasis = fontScale > STACK_ABOVE_SCALE ? '100%' : '40%';
@@ -28,7 +31,15 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
             {label}
           </Text>
           <Text variant="figure" color={color}>
-            {value}
+            {value.split(WORDS).map((part, index) =>
+              index % 2 === 0 ? (
+                part
+              ) : (
+                <Text key={index} variant="detailStrong" color="detail">
+                  {part}
+                </Text>
+              ),
+            )}
           </Text>
         </Card>
       ))}

@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { keepUnits } from '~/presentation/quantities';
 import type { ColorName } from '~/theme/colors';
 import { maxFontScale, typeRamp, type TextVariant } from '~/theme/typography';
 import { InCar, usePalette } from '~/theme/useTheme';
@@ -19,6 +20,7 @@ export function Text({
   centered,
   tabular,
   style,
+  children,
   ...rest
 }: Props) {
   const palette = usePalette();
@@ -34,12 +36,14 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? keepUnits(children) : children}
+    </NativeText>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

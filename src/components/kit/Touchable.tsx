@@ -1,3 +1,4 @@
+import { use, useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,26 +8,45 @@ import {
 } from 'react-native';
 
 import { motion, sizes } from '~/theme/tokens';
+import { InCar } from '~/theme/useTheme';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  /** Until its promise settles, a second tap does nothing. */
+  onPress(): void | Promise<void>;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** The base of every control: it has a role, fits a thumb and shows a press. */
-export function Touchable({ style, ...rest }: Props) {
+export function Touchable({ onPress, style, ...rest }: Props) {
+  const side = use(InCar) ? sizes.driveTarget : sizes.target;
+  const busy = useRef(false);
+
+  async function press() {
+    if (busy.current) return;
+    busy.current = true;
+    try {
+      await onPress();
+    } finally {
+      busy.current = false;
+    }
+  }
+
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.centred,
+        { minWidth: side, minHeight: side },
+        style,
+        pressed && styles.pressed,
+      ]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minWidth: sizes.target,
-    minHeight: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  centred: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: motion.pressedOpacity },
 });

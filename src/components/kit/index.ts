@@ -12,6 +12,7 @@ export { IconButton } from './IconButton';
 export { Mark } from './Mark';
 export { Pill } from './Pill';
 export { Row } from './Row';
+export { Scroller, ScrollTarget } from './ScrollTarget';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
 export { Spread } from './Spread';

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useGoBack } from '~/hooks/useGoBack';
 import { iconSizes, spacing } from '~/theme/tokens';
 
 import { Icon, Text, Touchable } from '../kit';
 
 /** `to` names the screen underneath. */
 export function BackLink({ to }: { to: string }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <Touchable
       aria-label={`Back to ${to}`}
-      onPress={() => navigation.goBack()}
+      onPress={goBack}
       style={styles.link}
     >
       <Icon name="chevron-back" color="tint" size={iconSizes.button} />

@@ -1,28 +1,30 @@
-import type { ComponentProps } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '~/theme/tokens';
 
-import { column } from './column';
-import { ScreenFrame } from './ScreenFrame';
+import { Scroller } from '../kit';
+import { ScreenFrame, type Bars } from './ScreenFrame';
 
-export function Screen({
-  children,
-  ...frame
-}: ComponentProps<typeof ScreenFrame>) {
+export function Screen({ children, ...bars }: Bars & { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
   return (
-    <ScreenFrame {...frame}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          column.scrolling,
-          styles.stack,
-          !frame.header && styles.headless,
-        ]}
-      >
-        {children}
-      </ScrollView>
+    <ScreenFrame {...bars}>
+      {(scrolling) => (
+        <ScrollView
+          {...scrolling}
+          ref={scroller}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            scrolling.contentContainerStyle,
+            styles.stack,
+            !bars.header && styles.headless,
+          ]}
+        >
+          <Scroller value={scroller}>{children}</Scroller>
+        </ScrollView>
+      )}
     </ScreenFrame>
   );
 }

@@ -1,33 +1,64 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '~/theme/tokens';
+import { useKeyboardShown } from '~/hooks/useKeyboardShown';
+import { useNotice } from '~/hooks/useNotice';
+import { sizes, spacing } from '~/theme/tokens';
 import { themedStyles } from '~/theme/useTheme';
 
-import { Notices } from '../Notices';
+import { Callout } from '../kit';
 import { column } from './column';
+import { useScrollEdges } from './useScrollEdges';
 
-type Props = { header?: ReactNode; footer?: ReactNode; children: ReactNode };
+export type Bars = { header?: ReactNode; footer?: ReactNode };
+type Props = Bars & { children(scrolling: ScrollViewProps): ReactNode };
 
 /** Holds a scrolling body between parts that stay put, clear of the system's bars. */
 export function ScreenFrame({ header, footer, children }: Props) {
   const styles = useStyles();
+  const notice = useNotice();
+  const { moreAbove, moreBelow, listeners } = useScrollEdges();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const homeBar = useKeyboardShown() ? 0 : bottom;
+  const end = { paddingBottom: homeBar + spacing.sm };
+  const docked = Boolean(notice || footer);
+
   return (
-    <SafeAreaView role="main" style={styles.frame}>
-      {header && <View style={column.fixed}>{header}</View>}
-      {children}
-      <Notices style={[column.fixed, styles.docked]} />
-      {footer && <View style={[column.fixed, styles.docked]}>{footer}</View>}
-    </SafeAreaView>
+    <View
+      role="main"
+      style={[
+        styles.frame,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={[styles.header, moreAbove && styles.ruled]}>
+        <View style={column.fixed}>{header}</View>
+      </View>
+      {children({
+        ...listeners,
+        contentContainerStyle: [column.scrolling, !docked && end],
+      })}
+      {docked && (
+        <View style={[styles.dock, moreBelow && styles.ruled, end]}>
+          <View style={[column.fixed, styles.stack]}>
+            {notice && <Callout announced {...notice} />}
+            {footer}
+          </View>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, backgroundColor: palette.screen },
-  docked: {
-    gap: spacing.xs,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+  header: { borderBottomWidth: sizes.hairline, borderColor: palette.screen },
+  dock: {
+    paddingTop: spacing.sm,
+    borderTopWidth: sizes.hairline,
+    borderColor: palette.screen,
   },
+  ruled: { borderColor: palette.line },
+  stack: { gap: spacing.xs },
 }));

@@ -5,9 +5,12 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useGoBack } from '~/hooks/useGoBack';
+
 /** Holds back a back button or swipe while there is unsaved text. */
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const released = useRef(false);
 
@@ -23,7 +26,7 @@ export function useLeaveGuard(unsaved: boolean) {
       released.current = true;
       setHeld(null);
       if (held) navigation.dispatch(held);
-      else navigation.goBack();
+      else goBack();
     },
   };
 }

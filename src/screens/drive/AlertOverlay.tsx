@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '~/components/kit';
 import { useDrive } from '~/hooks/stores';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useLandscape } from '~/hooks/useLandscape';
+import { useAppSize } from '~/hooks/useAppSize';
 import { ALARM_MESSAGE } from '~/presentation/drive';
 import { spoken } from '~/presentation/message';
 import { smsProgress } from '~/presentation/smsReport';
@@ -14,16 +14,12 @@ import { spacing } from '~/theme/tokens';
 import { AlarmFlash } from './AlarmFlash';
 import { AwakeButton } from './AwakeButton';
 
-/** On a narrower phone, the sign gives its room to the SMS status. */
-const ROOMY_SIDE = 360;
-
 export function AlertOverlay() {
-  const landscape = useLandscape();
-  const { width, height } = useSafeAreaFrame();
+  const { landscape, compact } = useAppSize();
   const dismissAlarm = useDrive((state) => state.dismissAlarm);
   const progress = useDrive((state) => state.sms);
   const sms = progress && smsProgress(progress);
-  const showsSign = !sms || Math.min(width, height) >= ROOMY_SIDE;
+  const showsSign = !sms || !compact;
   useAnnouncement(
     (sms ? [ALARM_MESSAGE, sms] : [ALARM_MESSAGE]).map(spoken).join(' '),
   );

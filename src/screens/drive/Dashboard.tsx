@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useDrive } from '~/hooks/stores';
-import { useLandscape } from '~/hooks/useLandscape';
+import { useAppSize } from '~/hooks/useAppSize';
 import { palettes } from '~/theme/colors';
 import { sizes, spacing } from '~/theme/tokens';
 
@@ -17,7 +17,7 @@ import { useDim } from './useDim';
 
 /** All that lies over the camera's picture. */
 export function Dashboard() {
-  const landscape = useLandscape();
+  const { landscape } = useAppSize();
   const ringing = useDrive(({ view }) => view?.alarmRinging ?? false);
   const dim = useDim();
 

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Callout } from '~/components/kit';
-import { Notices } from '~/components/Notices';
 import { useDrive } from '~/hooks/stores';
+import { useNotice } from '~/hooks/useNotice';
 import { BANNERS } from '~/presentation/drive';
 import { smsProgress } from '~/presentation/smsReport';
 import { spacing } from '~/theme/tokens';
@@ -14,6 +14,7 @@ export function DriveMessages() {
   const ringing = useDrive(({ view }) => view?.alarmRinging);
   const banner = useDrive(({ view }) => view?.banner);
   const sms = useDrive((state) => state.sms);
+  const notice = useNotice();
   return (
     <ScrollView
       tabIndex={0}
@@ -24,7 +25,7 @@ export function DriveMessages() {
       {!ringing && (
         <>
           {banner && <DriveBanner message={BANNERS[banner]} />}
-          <Notices />
+          {notice && <Callout announced {...notice} />}
           {sms && <Callout announced message={smsProgress(sms)} />}
         </>
       )}

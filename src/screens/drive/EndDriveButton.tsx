@@ -56,6 +56,7 @@ export function EndDriveButton() {
     <GestureDetector gesture={hold}>
       <View
         accessible
+        tabIndex={0}
         role="button"
         aria-label="End drive"
         // A screen reader's double tap is deliberate, and needs no hold.

@@ -1,12 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '~/components/kit';
-import {
-  BackLink,
-  column,
-  ScreenFrame,
-  ScreenTitle,
-} from '~/components/screen';
+import { BackLink, ScreenFrame, ScreenTitle } from '~/components/screen';
 import { useTrips } from '~/hooks/stores';
 import { useCalendar } from '~/hooks/useCalendar';
 import { historyTotals, NO_DRIVES, placeInMonth } from '~/presentation/history';
@@ -22,39 +17,43 @@ export function HistoryScreen() {
 
   return (
     <ScreenFrame header={<BackLink to="Home" />}>
-      <FlatList
-        data={ids}
-        keyExtractor={(id) => id}
-        // Each row that is drawn reads its trip, so draw few beyond the screen.
-        windowSize={5}
-        contentContainerStyle={column.scrolling}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <ScreenTitle
-              title="History"
-              subtitle={
-                ids.length > 0 ? historyTotals(ids.length, totalSec) : undefined
-              }
+      {(scrolling) => (
+        <FlatList
+          {...scrolling}
+          data={ids}
+          keyExtractor={(id) => id}
+          // Each row that is drawn reads its trip, so draw few beyond the screen.
+          windowSize={5}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <ScreenTitle
+                title="History"
+                subtitle={
+                  ids.length > 0
+                    ? historyTotals(ids.length, totalSec)
+                    : undefined
+                }
+              />
+              <AlertsChart calendar={calendar} />
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              tone="neutral"
+              icon="car-outline"
+              title={NO_DRIVES}
+              detail="Start a drive from Home. Each one is kept here, with its alerts."
             />
-            <AlertsChart calendar={calendar} />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            tone="neutral"
-            icon="car-outline"
-            title={NO_DRIVES}
-            detail="Start a drive from Home. Each one is kept here, with its alerts."
-          />
-        }
-        renderItem={({ item, index }) => (
-          <HistoryItem
-            id={item}
-            calendar={calendar}
-            {...placeInMonth(ids, index, calendar)}
-          />
-        )}
-      />
+          }
+          renderItem={({ item, index }) => (
+            <HistoryItem
+              id={item}
+              calendar={calendar}
+              {...placeInMonth(ids, index, calendar)}
+            />
+          )}
+        />
+      )}
     </ScreenFrame>
   );
 }

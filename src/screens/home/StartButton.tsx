@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Mark, Text, Touchable } from '~/components/kit';
 import { clamp } from '~/domain/numbers';
+import { useAppSize } from '~/hooks/useAppSize';
 import { useStartDrive } from '~/hooks/useStartDrive';
 import { radii, spacing } from '~/theme/tokens';
 import { themedStyles } from '~/theme/useTheme';
@@ -10,7 +10,7 @@ import { themedStyles } from '~/theme/useTheme';
 export function StartButton() {
   const styles = useStyles();
   const startDrive = useStartDrive();
-  const size = clamp(useSafeAreaFrame().height / 4, 168, 260);
+  const size = clamp(useAppSize().height / 4, 168, 260);
   return (
     <View style={styles.halo}>
       <View style={styles.halo}>
