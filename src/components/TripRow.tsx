@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import type { Trip } from '~/domain/models';
 import type { RootNavigation } from '~/navigation/types';
@@ -7,7 +6,8 @@ import { modeBadge } from '~/presentation/chip';
 import { smsBadge } from '~/presentation/smsReport';
 import { tripDigest } from '~/presentation/tripSummary';
 
-import { Icon, Pill, Row } from './kit';
+import { Pill, Row } from './kit';
+import { SmsMark } from './SmsMark';
 
 type Props = { trip: Trip; title: string; from: 'Home' | 'History' };
 
@@ -23,11 +23,7 @@ export function TripRow({ trip, title, from }: Props) {
       }
       accessory={
         <>
-          {sms && (
-            <View role="img" aria-label={sms.label}>
-              <Icon name={sms.icon} color={sms.tone} />
-            </View>
-          )}
+          {sms && <SmsMark {...sms} />}
           <Pill {...modeBadge(trip.mode)} />
         </>
       }

@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -11,12 +12,12 @@ export type RootRoutes = {
   TripSummary: { tripId: string; from: 'Drive' | 'Home' | 'History' };
   History: undefined;
   Auto: undefined;
-  SettingsSheet: undefined;
+  SettingsSheet: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
 /** The screens that slide inside the Settings sheet. */
 export type SettingsRoutes = {
-  Settings: undefined;
+  Settings: { section: 'sms' } | undefined;
   Auto: undefined;
   Contact: { contactId?: string };
   OpenSource: undefined;

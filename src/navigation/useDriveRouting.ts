@@ -6,10 +6,7 @@ import type { LiveDrive } from '~/state/drive/types';
 
 import type { RootRoutes } from './types';
 
-function routesFor({
-  view,
-  finishedTripId: tripId,
-}: LiveDrive): {
+function routesFor({ view, finishedTripId: tripId }: LiveDrive): {
   name: keyof RootRoutes;
   params?: RootRoutes['TripSummary'];
 }[] {

@@ -13,31 +13,36 @@ const EDGE_HOURS = Object.values(TIME_BANDS).map(({ fromHour }) => fromHour);
 /** Smaller differences between drives are noise, and should look flat. */
 const MIN_BLINK_SPREAD_SEC = 0.05;
 
-/** Auto's threshold from midnight to midnight. Times are shares of the day. */
+/** The chart runs from morning to morning, which keeps the night in one piece. */
+function shareOfDay(hour: number): number {
+  return ((hour - EDGE_HOURS[0] + DAY_HOURS) % DAY_HOURS) / DAY_HOURS;
+}
+
+/** Auto's threshold through the day. Times are shares of the chart's width. */
 export function dayCurve(
   settings: Settings,
   baseline: AutoBaseline,
   calendar: Calendar,
 ) {
-  const steps = [0, ...EDGE_HOURS].map((hour, index) => {
+  const steps = EDGE_HOURS.map((hour, index) => {
     const { band, sec } = explainAuto(settings, baseline, bandOfHour(hour));
     return {
       band,
       sec,
       label: secondsLabel(sec),
       hour: hourLabel(hour, calendar),
-      from: hour / DAY_HOURS,
-      to: (EDGE_HOURS[index] ?? DAY_HOURS) / DAY_HOURS,
+      from: shareOfDay(hour),
+      to: index + 1 < EDGE_HOURS.length ? shareOfDay(EDGE_HOURS[index + 1]) : 1,
     };
   });
-  const bands = steps
-    .slice(1)
-    .map(({ band, label }) => `${label} from ${bandHours(band, calendar)}`);
+  const bands = steps.map(
+    ({ band, label }) => `${label} from ${bandHours(band, calendar)}`,
+  );
   const { now } = calendar;
 
   return {
     steps,
-    now: (now.getHours() + now.getMinutes() / 60) / DAY_HOURS,
+    now: shareOfDay(now.getHours() + now.getMinutes() / 60),
     description: `Through the day: ${bands.join(', ')}.`,
   };
 }

@@ -22,6 +22,11 @@ export const EYE_WORDS: Record<EyeState, string> = {
   unseen: 'Not seen',
 };
 
+/** A camera that stops leaves its last frame on screen, which would pass for watching. */
+export function pictureIsFrozen(view: DriveView | null): boolean {
+  return view?.banner === 'camera_paused' || view?.banner === 'stopped';
+}
+
 function warning(icon: IconName, title: string, detail: string): Message {
   return { tone: 'warning', icon, title, detail };
 }

@@ -2,10 +2,11 @@ import { isSameMonth } from 'date-fns';
 
 import { timeOfId } from '~/domain/ids';
 import type { Trip } from '~/domain/models';
-import { verdictOf } from '~/domain/trips/measures';
+import type { ColorName } from '~/theme/colors';
 
 import { countOf, dotted, durationLabel } from './quantities';
 import { dateLabel, monthLabel, type Calendar } from './times';
+import { tripHeadlines } from './tripSummary';
 
 export const NO_DRIVES = 'No drives yet';
 
@@ -32,36 +33,41 @@ export function placeInMonth(
   };
 }
 
-/** A round number at or above `most`, whose half is whole too. */
-function axisTop(most: number): number {
-  const half = Math.max(1, most / 2);
-  const unit = 10 ** Math.floor(Math.log10(half));
-  return 2 * unit * Math.ceil(half / unit);
+/** Zero, a round number at or above `most`, and its half, which is whole too. */
+function axisTicks(most: number): number[] {
+  if (most === 0) return [0];
+  const unit = 10 ** Math.floor(Math.log10(Math.max(1, most / 2)));
+  const half = unit * Math.ceil(most / 2 / unit);
+  return [0, half, 2 * half];
 }
 
-function describe(trips: Trip[], worst: Trip, calendar: Calendar): string {
-  const total = trips.reduce((sum, { alertCount }) => sum + alertCount, 0);
-  const span = trips.length === 1 ? 'drive' : countOf(trips.length, 'drive');
-  const summary = `Alerts per trip. ${countOf(total, 'alert')} in your last ${span}.`;
-  return total === 0 || trips.length === 1
-    ? summary
-    : `${summary} The most was ${worst.alertCount}, on ${dateLabel(worst.startedAt, calendar)}.`;
+/** Green is only for a drive that its summary calls clear. */
+function barColor(trip: Trip): ColorName {
+  if (trip.alertCount > 0) return 'errorMark';
+  return tripHeadlines(trip)[0].tone === 'good' ? 'goodMark' : 'outline';
 }
 
 /** `trips` is oldest first, and not empty. */
 export function alertsChart(trips: Trip[], calendar: Calendar) {
+  const dateOf = ({ startedAt }: Trip) => dateLabel(startedAt, calendar);
   const worst = trips.reduce((a, b) => (a.alertCount > b.alertCount ? a : b));
-  const dates = [trips[0], trips[trips.length - 1]].map(({ startedAt }) =>
-    dateLabel(startedAt, calendar),
-  );
+  const total = trips.reduce((sum, { alertCount }) => sum + alertCount, 0);
+  const span = trips.length === 1 ? 'drive' : countOf(trips.length, 'drive');
+  const summary = `${countOf(total, 'alert')} in your last ${span}`;
+  const peak =
+    total > 0 && trips.length > 1
+      ? ` The most was ${worst.alertCount}, on ${dateOf(worst)}.`
+      : '';
+
   return {
     bars: trips.map((trip) => ({
       id: trip.id,
       alerts: trip.alertCount,
-      clear: verdictOf(trip) === 'clear' && !trip.interruption,
+      color: barColor(trip),
     })),
-    top: axisTop(worst.alertCount),
-    dates: [...new Set(dates)],
-    description: describe(trips, worst, calendar),
+    ticks: axisTicks(worst.alertCount),
+    dates: [...new Set([trips[0], trips[trips.length - 1]].map(dateOf))],
+    summary,
+    description: `Alerts per trip. ${summary}.${peak}`,
   };
 }

@@ -16,7 +16,6 @@ const FAILURES: Record<SmsFailure, string> = {
 };
 
 const SENT = { tone: 'good', icon: 'chatbubble' } as const;
-const FAILED = { tone: 'error', icon: 'alert-circle' } as const;
 
 export function smsOutcome(report: SmsReport): Message {
   const { smsStatus, smsFailure, smsRecipients, smsReached } = report;
@@ -39,7 +38,8 @@ export function smsOutcome(report: SmsReport): Message {
       };
     case 'failed':
       return {
-        ...FAILED,
+        tone: 'error',
+        icon: 'alert-circle',
         title:
           smsFailure === 'unconfirmed'
             ? 'Message not confirmed'
@@ -72,7 +72,11 @@ export function smsProgress(progress: SmsProgress): Message {
 }
 
 /** Null unless a text was tried. Sent and failed differ in shape as well as colour. */
-export function smsBadge({ smsStatus }: SmsReport): Required<Badge> | null {
-  if (smsStatus === 'sent') return { ...SENT, label: 'SMS sent' };
-  return smsStatus === 'failed' ? { ...FAILED, label: 'SMS failed' } : null;
+export function smsBadge(report: SmsReport): Required<Badge> | null {
+  const { tone } = smsOutcome(report);
+  if (report.smsStatus === 'sent')
+    return { tone, icon: 'checkmark', label: 'SMS sent' };
+  return report.smsStatus === 'failed'
+    ? { tone, icon: 'alert', label: 'SMS failed' }
+    : null;
 }

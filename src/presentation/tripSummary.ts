@@ -25,7 +25,13 @@ const INTERRUPTIONS: Record<Interruption, string> = {
   camera_failed: 'An error stopped the camera or the eye reader.',
 };
 
-const VERDICTS: Record<Exclude<Verdict, 'alerts'>, Message> = {
+const VERDICTS: Record<Verdict, Message> = {
+  alerts: {
+    tone: 'error',
+    icon: 'warning',
+    title: 'Your eyes stayed closed',
+    detail: 'Rest before you drive on.',
+  },
   clear: {
     tone: 'good',
     icon: 'checkmark-circle',
@@ -64,8 +70,7 @@ export const KILLED_TRIP: Message = {
 
 /** What the figures alone would not say. An interrupted trip is never good news. */
 export function tripHeadlines(trip: Trip): Message[] {
-  const verdict = verdictOf(trip);
-  const findings = verdict === 'alerts' ? [] : [VERDICTS[verdict]];
+  const findings = [VERDICTS[verdictOf(trip)]];
   if (!trip.interruption) return findings;
   return [
     {

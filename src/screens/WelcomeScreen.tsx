@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { Button, Group, Mark, Row, Text } from '~/components/kit';
 import { Screen } from '~/components/screen';
 import { useAccess, useSettings } from '~/hooks/stores';
+import { useAppSize } from '~/hooks/useAppSize';
 import type { RootScreenProps } from '~/navigation/types';
 import { sizes, spacing } from '~/theme/tokens';
 import { themedStyles } from '~/theme/useTheme';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const styles = useStyles();
+  const side = useAppSize().compact ? 56 : 88;
   const requestCamera = useAccess((state) => state.requestCamera);
   const update = useSettings((state) => state.update);
 
@@ -34,8 +36,13 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       }
     >
       <View style={styles.pitch}>
-        <View style={styles.badge}>
-          <Mark width={64} color="primary" />
+        <View
+          style={[
+            styles.badge,
+            { width: side, height: side, borderRadius: side / 4 },
+          ]}
+        >
+          <Mark width={side * 0.72} color="primary" />
         </View>
         <Text role="heading" variant="largeTitle">
           An alarm for the moment your eyes stay closed
@@ -47,7 +54,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Row
             icon="phone-portrait-outline"
             title="Mount the phone facing you"
-            detail="Upright or sideways, with some light on your face."
+            detail="Upright or sideways, with your face lit."
           />
           <Row
             icon="lock-closed-outline"
@@ -68,13 +75,10 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 const useStyles = themedStyles((palette) => ({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   badge: {
-    width: 88,
-    height: 88,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.night,
     borderColor: palette.line,
     borderWidth: sizes.hairline,
-    borderRadius: 22,
   },
 }));

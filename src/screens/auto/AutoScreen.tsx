@@ -64,13 +64,13 @@ export function AutoScreen({ backTo }: { backTo: string }) {
         </Spread>
         <DayCurveChart {...dayCurve(settings, baseline, calendar)} />
       </Card>
+      {limit && <Callout message={limit} />}
       <SectionTitle>{`Why ${value}`}</SectionTitle>
       <Group>
         {autoReasons(reading, baseline, calendar).map((reason) => (
           <Row key={reason.title} {...reason} />
         ))}
       </Group>
-      {limit && <Callout message={limit} />}
       <BlinkChart baseline={baseline} />
       <ResetAutoButton />
     </Screen>

@@ -10,8 +10,6 @@ const HEIGHT = 116;
 const PLOT_TOP = 24;
 const BASELINE = 94;
 const DOT = 6;
-/** Half the width of a value, which must stay inside the chart. */
-const LABEL_INSET = 16;
 
 export function DayCurveChart({ steps, now, description }: DayCurve) {
   const palette = usePalette();
@@ -33,18 +31,16 @@ export function DayCurveChart({ steps, now, description }: DayCurve) {
         />
         {steps.map(({ from, to, sec, label, hour }) => (
           <G key={from}>
-            <ChartLabel
-              strong
-              x={Math.min(((from + to) / 2) * width, width - LABEL_INSET)}
-              y={yOf(sec) - 11}
-            >
+            <ChartLabel strong x={((from + to) / 2) * width} y={yOf(sec) - 11}>
               {label}
             </ChartLabel>
-            {from > 0 && (
-              <ChartLabel x={from * width} y={HEIGHT - 4}>
-                {hour}
-              </ChartLabel>
-            )}
+            <ChartLabel
+              x={from * width}
+              y={HEIGHT - 4}
+              anchor={from > 0 ? 'middle' : 'start'}
+            >
+              {hour}
+            </ChartLabel>
             {now >= from && now < to && (
               <Circle
                 cx={clamp(now * width, DOT, width - DOT)}
@@ -57,6 +53,9 @@ export function DayCurveChart({ steps, now, description }: DayCurve) {
             )}
           </G>
         ))}
+        <ChartLabel x={width} y={HEIGHT - 4} anchor="end">
+          {steps[0].hour}
+        </ChartLabel>
       </>
     );
   }

@@ -35,15 +35,26 @@ export function AlertOverlay() {
           <Text role="heading" variant="shout" color="onAlarm" centered>
             {ALARM_MESSAGE.title}
           </Text>
-          <Text variant="title" color="onAlarm" centered>
+          <Text
+            variant={compact ? 'section' : 'title'}
+            color="onAlarm"
+            centered
+          >
             {ALARM_MESSAGE.detail}
           </Text>
           {sms && (
             <View style={styles.sms}>
               <Icon name={sms.icon} color="onAlarm" />
-              <Text variant="bodyStrong" color="onAlarm">
-                {spoken(sms)}
-              </Text>
+              <View style={styles.smsWords}>
+                <Text variant="bodyStrong" color="onAlarm">
+                  {sms.title}
+                </Text>
+                {sms.detail !== undefined && (
+                  <Text variant="detail" color="onAlarm">
+                    {sms.detail}
+                  </Text>
+                )}
+              </View>
             </View>
           )}
         </View>
@@ -69,9 +80,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     maxWidth: '100%',
     marginTop: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 14,
     paddingVertical: 10,
     backgroundColor: palettes.dark.scrim,
     borderRadius: 20,
   },
+  smsWords: { flexShrink: 1 },
 });

@@ -3,10 +3,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useDrive } from '~/hooks/stores';
 import { useAppSize } from '~/hooks/useAppSize';
-import { palettes } from '~/theme/colors';
+import { pictureIsFrozen } from '~/presentation/drive';
 import { sizes, spacing } from '~/theme/tokens';
 
 import { AlertOverlay } from './AlertOverlay';
+import { Backdrop } from './Backdrop';
 import { Counters } from './Counters';
 import { DimButton } from './DimButton';
 import { DriveMessages } from './DriveMessages';
@@ -19,18 +20,22 @@ import { useDim } from './useDim';
 export function Dashboard() {
   const { landscape } = useAppSize();
   const ringing = useDrive(({ view }) => view?.alarmRinging ?? false);
+  const frozen = useDrive(({ view }) => pictureIsFrozen(view));
   const dim = useDim();
+  // Nothing else may be pressed or read out until the driver has answered.
+  if (ringing) return <AlertOverlay />;
+
+  const covered = dim.on || frozen;
+  const messages = <DriveMessages withSign={covered} />;
 
   return (
     <>
-      <SafeAreaView
-        aria-hidden={ringing}
-        style={[styles.dashboard, dim.on && styles.dimmed]}
-      >
-        {landscape && <DriveMessages />}
+      <Backdrop covered={covered} />
+      <SafeAreaView style={styles.dashboard}>
+        {landscape && messages}
         <View style={landscape ? styles.side : styles.column}>
           <Counters />
-          {!landscape && <DriveMessages />}
+          {!landscape && messages}
           <EyePanel />
           <View style={styles.controls}>
             <DimButton {...dim} />
@@ -38,7 +43,7 @@ export function Dashboard() {
           </View>
         </View>
       </SafeAreaView>
-      {ringing ? <AlertOverlay /> : <SlumpCatcher />}
+      <SlumpCatcher />
     </>
   );
 }
@@ -51,7 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
-  dimmed: { backgroundColor: palettes.dark.blackout },
   column: { flex: 1, maxWidth: sizes.content, gap: spacing.xs },
   side: { width: 304, justifyContent: 'space-between', gap: spacing.xxs },
   controls: { flexDirection: 'row', gap: spacing.xs },

@@ -8,10 +8,10 @@ import { smsProgress } from '~/presentation/smsReport';
 import { spacing } from '~/theme/tokens';
 
 import { DriveBanner } from './DriveBanner';
+import { StatusSign } from './StatusSign';
 
 /** Takes the room that is left, so that no message can push a control away. */
-export function DriveMessages() {
-  const ringing = useDrive(({ view }) => view?.alarmRinging);
+export function DriveMessages({ withSign }: { withSign: boolean }) {
   const banner = useDrive(({ view }) => view?.banner);
   const sms = useDrive((state) => state.sms);
   const notice = useNotice();
@@ -21,14 +21,10 @@ export function DriveMessages() {
       style={styles.room}
       contentContainerStyle={styles.stack}
     >
-      {/* Nothing is announced over "Wake up": these wait for the dismissal. */}
-      {!ringing && (
-        <>
-          {banner && <DriveBanner message={BANNERS[banner]} />}
-          {notice && <Callout announced {...notice} />}
-          {sms && <Callout announced message={smsProgress(sms)} />}
-        </>
-      )}
+      {banner && <DriveBanner message={BANNERS[banner]} />}
+      {notice && <Callout announced {...notice} />}
+      {sms && <Callout announced message={smsProgress(sms)} />}
+      {withSign && <StatusSign />}
     </ScrollView>
   );
 }

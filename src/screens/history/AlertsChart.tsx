@@ -1,23 +1,26 @@
+import { View } from 'react-native';
 import { G, Line, Rect } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Chart } from '~/components/charts/Chart';
 import { ChartLabel } from '~/components/charts/ChartLabel';
-import { Card, Spread, Text } from '~/components/kit';
+import { Card, Text } from '~/components/kit';
 import { useTrips } from '~/hooks/stores';
 import { alertsChart } from '~/presentation/history';
 import type { Calendar } from '~/presentation/times';
 import { RECENT_TRIP_COUNT } from '~/state/trips';
 import { usePalette } from '~/theme/useTheme';
 
-const HEIGHT = 138;
 const PLOT_TOP = 8;
-const BASELINE = 114;
+const PLOT_HEIGHT = 96;
+const DATES_HEIGHT = 24;
 const DIGIT_WIDTH = 8;
-const MAX_BAR_WIDTH = 24;
+const MAX_BAR_WIDTH = 28;
 const ZERO_HEIGHT = 4;
 /** One alert stays taller than none beside a trip of hundreds. */
 const MIN_ALERT_HEIGHT = 8;
+/** A date is centred under its bar only where the bar has this much room. */
+const DATE_WIDTH = 76;
 
 export function AlertsChart({ calendar }: { calendar: Calendar }) {
   const palette = usePalette();
@@ -31,17 +34,31 @@ export function AlertsChart({ calendar }: { calendar: Calendar }) {
   );
   if (trips.length === 0) return null;
 
-  const { bars, top, dates, description } = alertsChart(trips, calendar);
-  const heightOf = (alerts: number) => (alerts / top) * (BASELINE - PLOT_TOP);
+  const { bars, ticks, dates, summary, description } = alertsChart(
+    trips,
+    calendar,
+  );
+  const top = Math.max(...ticks);
+  const heightOf = (alerts: number) => alerts && (alerts / top) * PLOT_HEIGHT;
+  const baseline = PLOT_TOP + heightOf(top);
+  const height = baseline + DATES_HEIGHT;
 
   function draw(width: number) {
     const left = (String(top).length + 1) * DIGIT_WIDTH;
     const slot = (width - left) / bars.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.66);
+    const dateSlot = dates.length === 1 ? width - left : slot;
+    const datePlaces =
+      dateSlot >= DATE_WIDTH
+        ? [{ x: left + dateSlot / 2 }, { x: width - dateSlot / 2 }]
+        : ([
+            { x: left, anchor: 'start' },
+            { x: width, anchor: 'end' },
+          ] as const);
     return (
       <>
-        {[0, top / 2, top].map((tick) => {
-          const y = BASELINE - heightOf(tick);
+        {ticks.map((tick) => {
+          const y = baseline - heightOf(tick);
           return (
             <G key={tick}>
               <Line x1={left} x2={width} y1={y} y2={y} stroke={palette.line} />
@@ -51,51 +68,41 @@ export function AlertsChart({ calendar }: { calendar: Calendar }) {
             </G>
           );
         })}
-        {bars.map(({ id, alerts, clear }, index) => {
-          const height =
+        {bars.map(({ id, alerts, color }, index) => {
+          const barHeight =
             alerts > 0
               ? Math.max(MIN_ALERT_HEIGHT, heightOf(alerts))
               : ZERO_HEIGHT;
-          const quietFill = clear ? palette.goodMark : palette.outline;
           return (
             <Rect
               key={id}
               x={left + slot * index + (slot - barWidth) / 2}
-              y={BASELINE - height}
+              y={baseline - barHeight}
               width={barWidth}
-              height={height}
+              height={barHeight}
               rx={ZERO_HEIGHT / 2}
-              fill={alerts > 0 ? palette.errorMark : quietFill}
+              fill={palette[color]}
             />
           );
         })}
-        {dates.length === 1 ? (
-          <ChartLabel x={(left + width) / 2} y={HEIGHT - 4}>
-            {dates[0]}
+        {dates.map((date, index) => (
+          <ChartLabel key={date} y={height - 4} {...datePlaces[index]}>
+            {date}
           </ChartLabel>
-        ) : (
-          <>
-            <ChartLabel x={left} y={HEIGHT - 4} anchor="start">
-              {dates[0]}
-            </ChartLabel>
-            <ChartLabel x={width} y={HEIGHT - 4} anchor="end">
-              {dates[1]}
-            </ChartLabel>
-          </>
-        )}
+        ))}
       </>
     );
   }
 
   return (
     <Card>
-      <Spread>
+      <View aria-hidden>
         <Text variant="bodyStrong">Alerts per trip</Text>
         <Text variant="caption" color="detail">
-          Last {bars.length === 1 ? 'drive' : bars.length}
+          {summary}
         </Text>
-      </Spread>
-      <Chart description={description} height={HEIGHT} draw={draw} />
+      </View>
+      <Chart description={description} height={height} draw={draw} />
     </Card>
   );
 }

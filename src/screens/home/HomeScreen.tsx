@@ -69,7 +69,12 @@ export function HomeScreen({ navigation }: RootScreenProps<'Home'>) {
           title="Emergency contacts"
           detail={contactsDigest(sms)}
           accessory={<Pill {...smsSetupBadge(sms)} />}
-          onPress={openSettings}
+          onPress={() =>
+            navigation.navigate('SettingsSheet', {
+              screen: 'Settings',
+              params: { section: 'sms' },
+            })
+          }
         />
         <Row
           icon="stats-chart"

@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmButton, SectionTitle } from '~/components/kit';
+import {
+  Button,
+  ConfirmButton,
+  ScrollTarget,
+  SectionTitle,
+} from '~/components/kit';
 import { Screen, ScreenTitle } from '~/components/screen';
+import { useGoBack } from '~/hooks/useGoBack';
 import { useRuntime } from '~/hooks/useRuntime';
 import type { SettingsScreenProps } from '~/navigation/types';
 import { spacing } from '~/theme/tokens';
@@ -15,11 +21,9 @@ import { SensitivityCard } from './SensitivityCard';
 import { SmsOptions } from './SmsOptions';
 import { SmsWarnings } from './SmsWarnings';
 
-export function SettingsScreen({
-  navigation,
-}: SettingsScreenProps<'Settings'>) {
+export function SettingsScreen({ route }: SettingsScreenProps<'Settings'>) {
   const { deleteAllData } = useRuntime();
-  const close = () => navigation.goBack();
+  const close = useGoBack();
 
   return (
     <Screen
@@ -36,7 +40,9 @@ export function SettingsScreen({
       <SensitivityCard />
       <AutoLinks />
 
-      <SectionTitle>Emergency Contacts & SMS</SectionTitle>
+      <ScrollTarget active={route.params?.section === 'sms'} animated={false}>
+        <SectionTitle>Emergency Contacts & SMS</SectionTitle>
+      </ScrollTarget>
       <SmsOptions />
       <SmsWarnings />
       <ContactList />

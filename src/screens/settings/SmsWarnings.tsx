@@ -12,13 +12,6 @@ export function SmsWarnings() {
 
   return (
     <>
-      {wantsLocation && locationRefused && (
-        <Callout
-          announced
-          message={LOCATION_REFUSED}
-          action={openSystemSettings}
-        />
-      )}
       {obstacles.map((obstacle) => (
         <Callout
           key={obstacle.title}
@@ -27,6 +20,13 @@ export function SmsWarnings() {
           action={obstacle.needsPermission ? openSystemSettings : undefined}
         />
       ))}
+      {wantsLocation && locationRefused && (
+        <Callout
+          announced
+          message={LOCATION_REFUSED}
+          action={openSystemSettings}
+        />
+      )}
     </>
   );
 }

@@ -38,6 +38,7 @@ export function ThresholdSlider({ level }: { level: Level }) {
           aria-valuemin={Math.round(minSec / stepSec)}
           aria-valuemax={Math.round(maxSec / stepSec)}
           aria-valuenow={Math.round(sec / stepSec)}
+          tapToSeek
           minimumValue={minSec}
           maximumValue={maxSec}
           step={stepSec}

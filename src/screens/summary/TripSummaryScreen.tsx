@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   Button,
   Callout,
@@ -11,6 +13,7 @@ import { BackLink, Screen, ScreenTitle } from '~/components/screen';
 import { durationSec } from '~/domain/trips/measures';
 import { useTrips } from '~/hooks/stores';
 import { useCalendar } from '~/hooks/useCalendar';
+import { useGoBack } from '~/hooks/useGoBack';
 import { useStartDrive } from '~/hooks/useStartDrive';
 import type { RootScreenProps } from '~/navigation/types';
 import { modeBadge } from '~/presentation/chip';
@@ -33,7 +36,11 @@ export function TripSummaryScreen({
   const { tripId, from } = route.params;
   const calendar = useCalendar();
   const startDrive = useStartDrive();
-  const log = useTrips(({ read }) => read(tripId));
+  const goBack = useGoBack();
+  const stored = useTrips(({ read }) => read(tripId));
+  // A deleted trip stays drawn while its screen slides away.
+  const [opened] = useState(stored);
+  const log = stored ?? opened;
   const remove = useTrips((state) => state.remove);
   if (!log) return null;
 
@@ -42,7 +49,7 @@ export function TripSummaryScreen({
   const offersRestart = from === 'Drive' && trip.state === 'interrupted';
 
   function deleteTrip() {
-    navigation.goBack();
+    goBack();
     remove(tripId);
   }
 
