@@ -18,6 +18,18 @@ export function appPage(page: Page) {
     root.getByText(words, { exact: true }).filter({ visible: true });
   const tap = (name: Name) => button(name).click();
 
+  /** Shuts the drawn driver's eyes until the alert shows. */
+  async function fallAsleep() {
+    await page.keyboard.down('c');
+    await button("I'm awake").waitFor();
+    await page.keyboard.up('c');
+  }
+
+  async function wakeUp() {
+    await tap("I'm awake");
+    await button("I'm awake").waitFor({ state: 'hidden' });
+  }
+
   return {
     root,
     role,
@@ -39,23 +51,22 @@ export function appPage(page: Page) {
       await text('Watching').waitFor();
     },
 
-    /** Shuts the drawn driver's eyes until the alert shows. */
-    async fallAsleep() {
-      await page.keyboard.down('c');
-      await button("I'm awake").waitFor();
-      await page.keyboard.up('c');
-    },
-
-    async wakeUp() {
-      await tap("I'm awake");
-      await button("I'm awake").waitFor({ state: 'hidden' });
-    },
+    fallAsleep,
+    wakeUp,
+    dozeAndWake: () => fallAsleep().then(wakeUp),
 
     async endDrive() {
       await button('End drive').hover();
       await page.mouse.down();
       await heading('Trip summary').waitFor();
       await page.mouse.up();
+    },
+
+    /** From Home, and back to it. */
+    async setSensitivity(level: 'Auto' | 'Low' | 'Medium' | 'High') {
+      await tap('Settings');
+      await role('radio', level).click();
+      await tap('Done');
     },
 
     /** From Settings, and back to it. */

@@ -31,6 +31,7 @@ export function panelPage(page: Page) {
   return {
     root,
     handle,
+    models: root.getByLabel('Models'),
     /** What the audio elements report: "Alarm", "Chime", "Falling tone" or "Silent". */
     speaker: root.getByLabel('Speaker'),
     vibration: root.getByLabel('Vibration'),

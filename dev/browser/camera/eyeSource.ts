@@ -51,6 +51,7 @@ export function createBrowserEyes(clock: Clock, inForeground: () => boolean) {
       function fail(error: unknown): void {
         console.info('The camera failed.', error);
         clearInterval(ticker);
+        cameraControls.setState({ reading: null });
         if (watcher === listener) listener.onFatal();
       }
 
@@ -59,9 +60,9 @@ export function createBrowserEyes(clock: Clock, inForeground: () => boolean) {
         busy = true;
         readFrame().then((reading) => {
           busy = false;
-          if (!reading || watcher !== listener) return;
+          if (watcher !== listener) return;
           cameraControls.setState({ reading });
-          deliver(reading);
+          if (reading) deliver(reading);
         }, fail);
       }, FRAME_MS);
       browserModels().then(
