@@ -7,7 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import { AppSizeProvider } from '~/components/AppSizeProvider';
+import { DisplayProvider } from '~/components/DisplayProvider';
 import { RuntimeContext } from '~/hooks/useRuntime';
 import { BackButtonGuard } from '~/navigation/BackButtonGuard';
 import { RootNavigator } from '~/navigation/RootNavigator';
@@ -37,15 +37,15 @@ export function App({ services }: { services: Services }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
           <BackButtonGuard />
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            // The camera went down with the screens.
-            onError={() => runtime.drive.getState().abort()}
-          >
-            <AppSizeProvider>
+          <DisplayProvider>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              // The camera went down with the screens.
+              onError={() => runtime.drive.getState().abort()}
+            >
               <RootNavigator />
-            </AppSizeProvider>
-          </ErrorBoundary>
+            </ErrorBoundary>
+          </DisplayProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </RuntimeContext>

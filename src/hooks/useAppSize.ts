@@ -10,6 +10,7 @@ const ROOMY_SIDE = 360;
 export function useAppSize() {
   const { width, height } = use(AppSize);
   return {
+    width,
     height,
     landscape: width > height,
     compact: Math.min(width, height) < ROOMY_SIDE,

@@ -30,7 +30,7 @@ const VERDICTS: Record<Verdict, Message> = {
     tone: 'error',
     icon: 'warning',
     title: 'Your eyes stayed closed',
-    detail: 'Rest before you drive on.',
+    detail: 'That is a sign of drowsiness. Only rest helps.',
   },
   clear: {
     tone: 'good',

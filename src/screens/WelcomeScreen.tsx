@@ -44,7 +44,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         >
           <Mark width={side * 0.72} color="primary" />
         </View>
-        <Text role="heading" variant="largeTitle">
+        <Text heading={1} variant="largeTitle">
           An alarm for the moment your eyes stay closed
         </Text>
         <Text variant="detail" color="detail">

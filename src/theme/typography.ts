@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { clamp } from '~/domain/numbers';
+
 import type { Typeface } from './fonts';
 
 const face = (fontFamily: Typeface) => (fontSize: number) =>
@@ -30,12 +32,21 @@ export const typeRamp = {
 
 export type TextVariant = keyof typeof typeRamp;
 
+const LEAST_GROWTH = 1.3;
+const MOST_GROWTH = 2;
+/** Above this size, a long word no longer fits across a small phone. */
+const FULL_GROWN_SIZE = 36;
+
 /**
  * How far text follows the system size. Headlines are large already, and Drive
- * cannot scroll, so both grow less.
+ * cannot scroll, so both grow less. The alert's words fill the screen as it is.
  */
 export function maxFontScale(variant: TextVariant, inCar = false): number {
-  return inCar || typeRamp[variant].fontSize >= typeRamp.title.fontSize
-    ? 1.3
-    : 2;
+  if (variant === 'shout') return 1;
+  if (inCar) return LEAST_GROWTH;
+  return clamp(
+    FULL_GROWN_SIZE / typeRamp[variant].fontSize,
+    LEAST_GROWTH,
+    MOST_GROWTH,
+  );
 }

@@ -1,14 +1,16 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { palettes, type Palette, type Scheme } from './colors';
+
+/** The system's scheme, read once at the root so that every part changes together. */
+export const SystemScheme = createContext<Scheme>('light');
 
 /** True on Drive, which is always dark and is read in a glance. */
 export const InCar = createContext(false);
 
 export function useScheme(): Scheme {
-  const system = useColorScheme();
-  return use(InCar) || system === 'dark' ? 'dark' : 'light';
+  return use(InCar) ? 'dark' : use(SystemScheme);
 }
 
 export function usePalette(): Palette {

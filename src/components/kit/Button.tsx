@@ -58,11 +58,15 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   filled: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
 });

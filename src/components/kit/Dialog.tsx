@@ -45,7 +45,7 @@ export function Dialog({
           onAccessibilityEscape={onCancel}
           style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
         >
-          <Text role="heading" aria-level={2} variant="title">
+          <Text heading={2} variant="title">
             {title}
           </Text>
           <Text variant="detail" color="detail">

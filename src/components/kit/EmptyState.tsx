@@ -15,7 +15,7 @@ export function EmptyState({ tone, icon, title, detail }: Message) {
       <View style={[styles.disc, { backgroundColor }]}>
         <Icon name={icon} color={tone} size={iconSizes.hero} />
       </View>
-      <Text role="heading" variant="title" centered>
+      <Text heading={1} variant="title" centered>
         {title}
       </Text>
       <Text variant="detail" color="detail" centered>

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 export function SectionTitle({ children }: { children: string }) {
   return (
-    <Text role="heading" aria-level={2} variant="section" style={styles.title}>
+    <Text heading={2} variant="section" style={styles.title}>
       {children}
     </Text>
   );

@@ -9,6 +9,7 @@ import { InCar, usePalette } from '~/theme/useTheme';
 type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
+  heading?: 1 | 2;
   centered?: boolean;
   /** Keeps a changing number from shifting sideways. */
   tabular?: boolean;
@@ -17,6 +18,7 @@ type Props = TextProps & {
 export function Text({
   variant = 'body',
   color = 'text',
+  heading,
   centered,
   tabular,
   style,
@@ -26,6 +28,8 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      role={heading && 'heading'}
+      aria-level={heading}
       maxFontSizeMultiplier={maxFontScale(variant, use(InCar))}
       style={[
         typeRamp[variant],

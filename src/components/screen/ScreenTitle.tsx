@@ -9,7 +9,7 @@ export function ScreenTitle({ title, subtitle, trailing }: Props) {
   return (
     <View>
       <Spread>
-        <Text role="heading" variant="largeTitle">
+        <Text heading={1} variant="largeTitle">
           {title}
         </Text>
         {trailing}

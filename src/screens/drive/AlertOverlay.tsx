@@ -32,7 +32,7 @@ export function AlertOverlay() {
           {showsSign && (
             <Icon name={ALARM_MESSAGE.icon} color="onAlarm" size={68} />
           )}
-          <Text role="heading" variant="shout" color="onAlarm" centered>
+          <Text heading={1} variant="shout" color="onAlarm" centered>
             {ALARM_MESSAGE.title}
           </Text>
           <Text
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   halves: { flex: 1, gap: spacing.sm, padding: spacing.md },
   sideBySide: { flexDirection: 'row' },
   words: {
-    flex: 1.3,
+    flex: 1.15,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,

@@ -19,7 +19,7 @@ export function EyePanel() {
         <EyeDot eye="rightEye" label="Right eye" />
       </View>
       <View style={styles.pills}>
-        <View accessible role="heading">
+        <View accessible role="heading" aria-level={1}>
           <Pill {...STATUS_BADGES[status]} />
         </View>
         {threshold && <Pill {...chipBadge(threshold)} />}

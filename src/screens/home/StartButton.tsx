@@ -10,7 +10,8 @@ import { themedStyles } from '~/theme/useTheme';
 export function StartButton() {
   const styles = useStyles();
   const startDrive = useStartDrive();
-  const size = clamp(useAppSize().height / 4, 168, 260);
+  const { width, height } = useAppSize();
+  const size = clamp(Math.min(width * 0.6, height / 4), 168, 260);
   return (
     <View style={styles.halo}>
       <View style={styles.halo}>

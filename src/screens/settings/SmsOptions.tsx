@@ -29,7 +29,7 @@ export function SmsOptions() {
       <View style={styles.escalation}>
         <Row
           title="SMS escalation"
-          detail="One text per drive, if a second alert comes within:"
+          detail="Texts your contacts, once a drive, if a second alert comes within:"
           checked={smsEnabled}
           onPress={toggleSms}
         />
