@@ -16,6 +16,12 @@ function imagine(t: number, fault: Fault): EyeSample {
   return { t, leftOpen: null, rightOpen: null, faceFound: false, reason };
 }
 
+/** For the benchmark and the browser's profiler. */
+function markLatestReading(): void {
+  performance.clearMarks('reading');
+  performance.mark('reading');
+}
+
 /** Runs the real models on whatever the preview shows, ten times a second. */
 export function createBrowserEyes(clock: Clock, inForeground: () => boolean) {
   let watcher: EyeListener | null = null;
@@ -61,6 +67,7 @@ export function createBrowserEyes(clock: Clock, inForeground: () => boolean) {
         readFrame().then((reading) => {
           busy = false;
           if (watcher !== listener) return;
+          markLatestReading();
           cameraControls.setState({ reading });
           if (reading) deliver(reading);
         }, fail);
