@@ -141,9 +141,10 @@
   }
 
   .readout {
-    padding: 8px 10px;
+    padding: 8px;
     color: var(--detail);
     font-size: 11px;
+    white-space: nowrap;
 
     output {
       color: var(--text);
