@@ -20,6 +20,7 @@ export const iconSizes = { inline: 15, row: 18, button: 22, hero: 34 } as const;
 
 export const motion = {
   quickMs: 160,
+  doubleTapMs: 300,
   /** Longer than a brush of the hand on a rough road. */
   holdMs: 1200,
   /** One flash a second, where WCAG allows three. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SMS_ON } from '../support/phone';
 import { button, openApp, settle, tap } from './support/app';
@@ -68,6 +68,16 @@ test('the volume test says when it cannot play, and stops when Settings closes',
   stop.mockClear();
   await tap('Done');
   expect(stop).toHaveBeenCalled();
+});
+
+test('the second half of a double tap cannot answer a question', async () => {
+  await openSettings({ sampleDrives: 3 });
+  for (const name of ['Delete all data', 'Delete'])
+    await act(async () => fireEvent.press(button(name)));
+  await settle();
+  await tap('Cancel');
+  await tap('Done');
+  expect(button('History')).toHaveTextContent(/3 drives/);
 });
 
 test('"Delete all data" asks first, then leaves the driver on an empty Home', async () => {

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '~/theme/tokens';
+import { motion, radii, spacing } from '~/theme/tokens';
 import { themedStyles } from '~/theme/useTheme';
 
 import { Button } from './Button';
@@ -27,6 +27,14 @@ export function Dialog({
 }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+
+  // The second half of a double tap could land on "Delete".
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), motion.doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       aria-label={title}
@@ -51,7 +59,7 @@ export function Dialog({
           <Text variant="detail" color="detail">
             {message}
           </Text>
-          <View style={styles.choices}>
+          <View style={[styles.choices, !ready && styles.inert]}>
             {children}
             <Button
               title={cancelTitle}
@@ -81,4 +89,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radii.hero,
   },
   choices: { gap: spacing.xs, marginTop: spacing.sm },
+  inert: { pointerEvents: 'none' },
 }));

@@ -31,5 +31,5 @@ export function DriveMessages({ withSign }: { withSign: boolean }) {
 
 const styles = StyleSheet.create({
   room: { flex: 1 },
-  stack: { gap: spacing.xs },
+  stack: { flexGrow: 1, gap: spacing.xs },
 });

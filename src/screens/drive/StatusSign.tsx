@@ -16,7 +16,10 @@ export function StatusSign() {
       onLayout={({ nativeEvent }) => setFits(nativeEvent.layout.height >= SIZE)}
     >
       {fits && (
-        <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <View
+          testID="status-sign"
+          style={[StyleSheet.absoluteFill, styles.centred]}
+        >
           {watching ? (
             <Mark width={SIZE} color="outline" />
           ) : (

@@ -32,9 +32,11 @@ export function ThresholdSlider({ level }: { level: Level }) {
           onPress={() => set(sec - stepSec)}
         />
         <Slider
-          aria-label="Alert threshold"
+          // On a phone the slider is no View, so nothing translates aria-* for it.
+          accessibilityLabel="Alert threshold"
+          accessibilityValue={{ text: secondsLabel(sec) }}
           aria-valuetext={secondsLabel(sec)}
-          // Phones accept only whole numbers here, so these count steps.
+          // React Native takes only whole numbers here, so these count steps.
           aria-valuemin={Math.round(minSec / stepSec)}
           aria-valuemax={Math.round(maxSec / stepSec)}
           aria-valuenow={Math.round(sec / stepSec)}

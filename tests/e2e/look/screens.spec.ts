@@ -94,6 +94,13 @@ test('"Emergency contacts" opens Settings at that section', async ({
   ).not.toBeInViewport();
 });
 
+test('a dimmed Drive shows its status sign', async ({ page }) => {
+  const { tap } = await switchOn(page);
+  await tap('Start drive');
+  await tap('Dim', 'switch');
+  await expect(page.getByTestId('status-sign')).toBeInViewport();
+});
+
 test('the whole screen follows a change of scheme', async ({ page }) => {
   const { tap } = await switchOn(page, { sampleDrives: 23 });
   await tap('History');
