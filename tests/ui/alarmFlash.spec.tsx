@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { openDrive, settle } from './support/app';
+import { settle } from './support/actions';
+import { openDrive } from './support/app';
 
 async function ring(reduceMotion) {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduceMotion);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, openApp, openDrive, settle, tap } from './support/app';
+import { settle, tap } from './support/actions';
+import { openApp, openDrive } from './support/app';
+import { button } from './support/queries';
 
 const LEARNED_AT_DUSK = {
   at: '2027-05-11T17:59:58',

@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
-import {
-  button,
-  holdEndDrive,
-  openApp,
-  openDrive,
-  settle,
-  tap,
-  title,
-  type,
-} from './support/app';
+import { holdEndDrive, settle, tap, type } from './support/actions';
+import { openApp, openDrive } from './support/app';
+import { button, title } from './support/queries';
 
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),

@@ -2,16 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { NUMBERS } from '../support/phone';
-import {
-  announcements,
-  button,
-  doubleTap,
-  openApp,
-  settle,
-  tap,
-  title,
-  type,
-} from './support/app';
+import { doubleTap, settle, tap, type } from './support/actions';
+import { openApp } from './support/app';
+import { announcements, button, title } from './support/queries';
 
 const field = (label) => screen.getByLabelText(label);
 

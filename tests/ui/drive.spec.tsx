@@ -2,17 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 
 import { SMS_ON } from '../support/phone';
-import {
-  announcements,
-  button,
-  doubleTap,
-  holdEndDrive,
-  openApp,
-  openDrive,
-  settle,
-  tap,
-  title,
-} from './support/app';
+import { doubleTap, holdEndDrive, settle, tap } from './support/actions';
+import { openApp, openDrive } from './support/app';
+import { announcements, button, title } from './support/queries';
 
 const cover = () => screen.queryByTestId('picture-cover');
 

@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 
-import {
-  announcements,
-  button,
-  openApp,
-  openDrive,
-  settle,
-  tap,
-  title,
-} from './support/app';
+import { settle, tap } from './support/actions';
+import { openApp, openDrive } from './support/app';
+import { announcements, button, title } from './support/queries';
 
 function fail() {
   throw new Error('Broken for the test.');

@@ -1,4 +1,6 @@
-import { openApp, tap, title } from './support/app';
+import { tap } from './support/actions';
+import { openApp } from './support/app';
+import { title } from './support/queries';
 
 const firstRun = (status) =>
   openApp({

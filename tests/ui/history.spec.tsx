@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { doubleTap, openApp, openDrive, tap, title } from './support/app';
+import { doubleTap, tap } from './support/actions';
+import { openApp, openDrive } from './support/app';
+import { title } from './support/queries';
 
 async function openLastTrip() {
   await openApp({ sampleDrives: 2 });

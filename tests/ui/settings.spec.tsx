@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SMS_ON } from '../support/phone';
-import { button, openApp, settle, tap } from './support/app';
+import { settle, tap } from './support/actions';
+import { openApp } from './support/app';
+import { button } from './support/queries';
 
 async function openSettings(given) {
   const phone = await openApp(given);

@@ -1,6 +1,4 @@
-import { Controller } from 'react-hook-form';
-
-import { Button, ConfirmButton, Dialog, Field } from '~/components/kit';
+import { Button, ConfirmButton, Dialog } from '~/components/kit';
 import { BackLink, Screen, ScreenTitle } from '~/components/screen';
 import type { ContactDraft } from '~/domain/contacts/contactForm';
 import { useContacts } from '~/hooks/stores';
@@ -8,6 +6,7 @@ import type { SettingsScreenProps } from '~/navigation/types';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { AddressBookPicker } from './AddressBookPicker';
+import { ContactField } from './ContactField';
 import { useContactForm } from './useContactForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -15,7 +14,7 @@ export function ContactScreen({ route }: SettingsScreenProps<'Contact'>) {
   const { form, contact, resolvedPhone } = useContactForm(
     route.params.contactId,
   );
-  const { errors, isDirty, isValid } = form.formState;
+  const { isDirty, isValid } = form.formState;
   const guard = useLeaveGuard(isDirty);
   const save = useContacts((state) => state.save);
   const remove = useContacts((state) => state.remove);
@@ -41,38 +40,24 @@ export function ContactScreen({ route }: SettingsScreenProps<'Contact'>) {
           subtitle="Gets one text if you keep getting drowsy."
         />
         <AddressBookPicker onPick={fill} />
-        <Controller
+        <ContactField
           control={form.control}
           name="name"
-          render={({ field: { ref, value, onChange, onBlur } }) => (
-            <Field
-              {...{ ref, value, onBlur }}
-              label="Name"
-              error={errors.name?.message}
-              onChangeText={onChange}
-              autoCapitalize="words"
-              autoCorrect={false}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('phone')}
-            />
-          )}
+          label="Name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('phone')}
         />
-        <Controller
+        <ContactField
           control={form.control}
           name="phone"
-          render={({ field: { ref, value, onChange, onBlur } }) => (
-            <Field
-              {...{ ref, value, onBlur }}
-              label="Phone number"
-              error={errors.phone?.message}
-              confirmation={resolvedPhone && `Texts go to ${resolvedPhone}`}
-              onChangeText={onChange}
-              inputMode="tel"
-              // A name that was skipped is the other reason for a disabled Save.
-              onFocus={() => form.trigger('name')}
-            />
-          )}
+          label="Phone number"
+          confirmation={resolvedPhone && `Texts go to ${resolvedPhone}`}
+          inputMode="tel"
+          // A name that was skipped is the other reason for a disabled Save.
+          onFocus={() => form.trigger('name')}
         />
         {contact && (
           <ConfirmButton

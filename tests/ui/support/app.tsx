@@ -1,11 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '~/App';
 
@@ -13,6 +8,7 @@ import { loadSampleDrives } from '../../../dev/sampleData/loadSampleDrives';
 import { createSimulatedServices } from '../../../dev/standIns/simulatedServices';
 import { footageOfSteps } from '../../../scripts/replay/footage';
 import { setUpPhone, storeGiven } from '../../../scripts/replay/given';
+import { settle, tap } from './actions';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -20,37 +16,6 @@ jest.mock(
 );
 jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
-
-/** Runs `action`, then lets promises, transitions and the form's delay finish. */
-export async function settle(action = () => {}) {
-  await act(async () => void action());
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-export const button = (name) => screen.getByRole('button', { name });
-export const title = () => screen.getAllByRole('heading')[0];
-export const announcements = () =>
-  AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-
-export const tap = (name, role = 'button') =>
-  settle(() => fireEvent.press(screen.getByRole(role, { name })));
-
-/** Both taps land before the screen has had time to change. */
-export async function doubleTap(name) {
-  const target = button(name);
-  await act(async () => {
-    fireEvent.press(target);
-    await jest.advanceTimersByTimeAsync(50);
-    fireEvent.press(target);
-  });
-  await settle();
-}
-
-export const type = (label, text) =>
-  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
-
-export const holdEndDrive = () =>
-  settle(() => fireGestureHandler(getByGestureTestId('end-drive')));
 
 /** The whole app on a simulated phone, past its first run. */
 export async function openApp({
