@@ -6,9 +6,13 @@ import trunk from '../../../assets/models/trunk.tflite';
 import { loadModels, type Models } from '../../vision/frameReader';
 import { assetUrl } from '../assetUrl';
 
-// Emscripten's settings. LiteRT logs its progress to stderr, which would
-// otherwise show over the app as errors. A real failure rejects.
-Object.assign(globalThis, { Module: { printErr: console.debug } });
+/** LiteRT logs its progress to stderr too, which would show over the app as errors. */
+function printErr(line: string): void {
+  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
+}
+
+// Emscripten reads its settings from this global.
+Object.assign(globalThis, { Module: { printErr } });
 
 let loading: Promise<Models> | undefined;
 
