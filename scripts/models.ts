@@ -2,7 +2,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ModelName } from '~/vision/types';
-import { cut, feedFromPixels, takeGrey } from './models/surgery';
+import { takeGrey } from './models/greyInput';
+import { cut, feedFromPixels } from './models/surgery';
 import { readModel, writeModel, type Model } from './models/tflite';
 
 const FOLDER = join(__dirname, '../assets/models');
@@ -23,23 +24,27 @@ const MESH = {
   leftEyeContour: 693,
 };
 
+/** In dim light, sensor noise hides a face and makes a shut lid look open. */
+const BLUR_PASSES = { detector: 2, trunk: 1, eyes: 3 };
+
 const packed = readFileSync(
   require.resolve('@mediapipe/face_mesh/face_mesh_solution_packed_assets.data'),
 );
 
-function greyModel(range: number[]): Model {
+function greyModel(range: number[], blurPasses: number): Model {
   const model = readModel(new Uint8Array(packed.subarray(...range)));
-  takeGrey(model);
+  takeGrey(model, blurPasses);
   return model;
 }
 
-const detector = greyModel(BLAZE_FACE);
-const mesh = greyModel(ATTENTION_MESH);
+const detector = greyModel(BLAZE_FACE, BLUR_PASSES.detector);
+const trunk = greyModel(ATTENTION_MESH, BLUR_PASSES.trunk);
+const eyes = greyModel(ATTENTION_MESH, BLUR_PASSES.eyes);
 // The mesh crops each eye from its features with custom operators that no stock
 // runtime has. Here the eye heads get those features from crops of the frame.
 const eyeCrops = [
-  feedFromPixels(mesh, MESH.features, MESH.rightEyeFeatures, 'right_eye'),
-  feedFromPixels(mesh, MESH.features, MESH.leftEyeFeatures, 'left_eye'),
+  feedFromPixels(eyes, MESH.features, MESH.rightEyeFeatures, 'right_eye'),
+  feedFromPixels(eyes, MESH.features, MESH.leftEyeFeatures, 'left_eye'),
 ];
 
 const models: Record<ModelName, Model> = {
@@ -48,8 +53,8 @@ const models: Record<ModelName, Model> = {
     detector.graphs[0].inputs,
     detector.graphs[0].outputs,
   ),
-  trunk: cut(mesh, [MESH.picture], [MESH.landmarks, MESH.faceLogit]),
-  eyes: cut(mesh, eyeCrops, [MESH.rightEyeContour, MESH.leftEyeContour]),
+  trunk: cut(trunk, [MESH.picture], [MESH.landmarks, MESH.faceLogit]),
+  eyes: cut(eyes, eyeCrops, [MESH.rightEyeContour, MESH.leftEyeContour]),
 };
 
 mkdirSync(FOLDER, { recursive: true });

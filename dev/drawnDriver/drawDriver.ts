@@ -36,7 +36,7 @@ const DRIVER: Person = {
   lidHeight: 1,
   laugh: 0,
   yawn: 0,
-  glasses: false,
+  glasses: null,
   x: 0.5,
   y: 0.44,
   size: 1,

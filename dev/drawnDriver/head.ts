@@ -3,13 +3,13 @@ import { almond, ellipse, roundedBox, within, type Paint } from './painter';
 export type Expression = {
   /** From 0 (shut) to 1 (open), linear in the lid gap. */
   lidOpen: number;
-  /** The open lid gap against a typical one; about 0.55 is narrow eyes. */
+  /** The open lid gap against a typical one; about 0.3 is narrow eyes. */
   lidHeight: number;
   /** From 0 to 1: a wide grin with raised cheeks and lower lids. */
   laugh: number;
   /** From 0 to 1: a dropped jaw. */
   yawn: number;
-  glasses: boolean;
+  glasses: 'clear' | 'dark' | null;
 };
 
 const SKIN = 186;
@@ -64,10 +64,11 @@ function drawMouth(paint: Paint, { laugh, yawn }: Expression): void {
   });
 }
 
-function drawGlasses(paint: Paint): void {
+function drawGlasses(paint: Paint, { glasses }: Expression): void {
   for (const side of [-1, 1]) {
     const lens = roundedBox(side * 38, EYE_Y + 1, 30, 21, 14);
-    paint(lens, 225, { opacity: 0.12 });
+    if (glasses === 'dark') paint(lens, 24);
+    else paint(lens, 225, { opacity: 0.12 });
     paint(
       {
         ...lens,
@@ -99,5 +100,5 @@ export function drawHead(paint: Paint, expression: Expression): void {
   drawNose(paint);
   drawMouth(paint, expression);
   for (const side of [-1, 1]) drawEye(paint, side, expression);
-  if (expression.glasses) drawGlasses(paint);
+  if (expression.glasses) drawGlasses(paint, expression);
 }

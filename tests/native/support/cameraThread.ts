@@ -2,11 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { detectFaces } from '~/services/platform/camera/detectFaces';
 import { greyFrameOf } from '~/services/platform/camera/greyFrame';
-import {
-  createPipeline,
-  readDetectedFaces,
-  readFrame,
-} from '~/vision/pipeline';
+import { readDetectedFaces } from '~/vision/detectedFaces';
+import { createPipeline, readFrame } from '~/vision/pipeline';
 
 import { infer } from '../../../dev/vision/frameReader';
 import { loadNodeModels } from '../../../dev/vision/nodeModels';

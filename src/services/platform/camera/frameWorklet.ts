@@ -2,12 +2,8 @@ import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { EyeSample } from '~/domain/eyeSample';
-import {
-  createPipeline,
-  readDetectedFaces,
-  readFrame,
-  type Pipeline,
-} from '~/vision/pipeline';
+import { readDetectedFaces } from '~/vision/detectedFaces';
+import { createPipeline, readFrame, type Pipeline } from '~/vision/pipeline';
 
 import { detectFaces } from './detectFaces';
 import { greyFrameOf } from './greyFrame';

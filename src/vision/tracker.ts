@@ -1,0 +1,165 @@
+import { SEARCH, TRACK } from './constants';
+import { isSameFace, type Crop } from './crop';
+import { findFaces, OTHER_VIEWS, PLAIN_VIEW } from './findFaces';
+import { looksTheSame, measureFaceLight, type Light } from './light';
+import { meshFace, type MeshedFace } from './mesh';
+import {
+  createSeats,
+  followDriver,
+  possibleDrivers,
+  seatDriver,
+  type Seats,
+} from './seats';
+import type { GreyFrame, Steps } from './types';
+import { createWorkspace, type Workspace } from './workspace';
+
+export type Track = { face: MeshedFace; light: Light; meshedAt: number };
+
+export type Tracker = {
+  workspace: Workspace;
+  seats: Seats;
+  track: Track | null;
+  detectedAt: number;
+  /** Failed searches since the driver was last found. */
+  misses: number;
+};
+
+export function createTracker(): Tracker {
+  'worklet';
+  return {
+    workspace: createWorkspace(),
+    seats: createSeats(),
+    track: null,
+    detectedAt: -Infinity,
+    misses: 0,
+  };
+}
+
+function* trackIn(
+  workspace: Workspace,
+  frame: GreyFrame,
+  t: number,
+  area: Crop,
+  fit: 'rough' | 'tracked',
+): Steps<Track | null> {
+  'worklet';
+  const face = yield* meshFace(workspace, frame, area, fit);
+  if (!face) return null;
+  const light = measureFaceLight(workspace.meter, frame, face.crop);
+  workspace.meshed.set(workspace.meter.thumbnail);
+  return { face, light, meshedAt: t };
+}
+
+/** The mesh is most of a frame's cost, so a face that kept still keeps its own. */
+function* follow(
+  workspace: Workspace,
+  frame: GreyFrame,
+  t: number,
+  track: Track,
+): Steps<Track | null> {
+  'worklet';
+  const { meter, meshed } = workspace;
+  const { crop } = track.face;
+  if (t - track.meshedAt < TRACK.reuseMs) {
+    const light = measureFaceLight(meter, frame, crop);
+    if (looksTheSame(meter.thumbnail, meshed, light)) return track;
+  }
+  return yield* trackIn(workspace, frame, t, crop, 'tracked');
+}
+
+/** Tracks the likeliest driver among detected faces that the mesh confirms. */
+function* choose(
+  tracker: Tracker,
+  frame: GreyFrame,
+  t: number,
+  faces: Crop[],
+): Steps<void> {
+  'worklet';
+  const { workspace, seats, track: current } = tracker;
+  for (const face of possibleDrivers(seats, faces, t)) {
+    const track =
+      current && isSameFace(face, current.face.crop)
+        ? current
+        : yield* trackIn(workspace, frame, t, face, 'rough');
+    // Both models can half believe in a fold of clothing.
+    const expected = seats.driver && isSameFace(face, seats.driver.face);
+    if (!track || !(track.face.isSure || expected)) continue;
+    seatDriver(seats, face, faces, t);
+    tracker.track = track;
+    tracker.misses = 0;
+    return;
+  }
+}
+
+/** Looks for other people, and drops a doubtful face that the detector cannot see. */
+function* survey(
+  tracker: Tracker,
+  frame: GreyFrame,
+  t: number,
+  face: MeshedFace,
+): Steps<void> {
+  'worklet';
+  tracker.detectedAt = t;
+  const faces = yield* findFaces(tracker.workspace, frame, PLAIN_VIEW);
+  if (faces.some((found) => isSameFace(found, face.crop)))
+    yield* choose(tracker, frame, t, faces);
+  else if (!face.isSure) tracker.track = null;
+}
+
+function surveyGapMs(face: MeshedFace, before: MeshedFace): number {
+  'worklet';
+  if (face.isSure) return SEARCH.surveyEveryMs;
+  return before.isSure ? 0 : SEARCH.vouchEveryMs;
+}
+
+function* search(tracker: Tracker, frame: GreyFrame, t: number): Steps<void> {
+  'worklet';
+  const { workspace, seats, detectedAt, misses } = tracker;
+  const justLost = seats.driver && t - seats.driver.seenAt < SEARCH.eagerMs;
+  if (!justLost && t - detectedAt < SEARCH.everyMs) return;
+
+  // The first frame gets every view. Later ones take turns with the plain one.
+  const turn =
+    misses % 2 ? OTHER_VIEWS[(misses >> 1) % OTHER_VIEWS.length] : PLAIN_VIEW;
+  const views =
+    detectedAt === -Infinity ? [PLAIN_VIEW, ...OTHER_VIEWS] : [turn];
+  tracker.detectedAt = t;
+  tracker.misses++;
+  for (const view of views) {
+    yield* choose(tracker, frame, t, yield* findFaces(workspace, frame, view));
+    if (tracker.track) return;
+  }
+}
+
+/** The driver's face in this frame, followed from the last one or found anew. */
+export function* trackDriver(
+  tracker: Tracker,
+  frame: GreyFrame,
+  t: number,
+): Steps<Track | null> {
+  'worklet';
+  const { workspace, seats, track: before } = tracker;
+  const track = before && (yield* follow(workspace, frame, t, before));
+  tracker.track = track;
+  if (!track) yield* search(tracker, frame, t);
+  else if (t - tracker.detectedAt >= surveyGapMs(track.face, before.face))
+    yield* survey(tracker, frame, t, track.face);
+  if (tracker.track) followDriver(seats, tracker.track.face.crop, t);
+  return tracker.track;
+}
+
+/** The mesh of a face that the platform's detector has chosen. */
+export function* trackDetected(
+  tracker: Tracker,
+  frame: GreyFrame,
+  t: number,
+  face: Crop,
+): Steps<Track | null> {
+  'worklet';
+  const { workspace, track } = tracker;
+  tracker.track =
+    track && isSameFace(face, track.face.crop)
+      ? yield* follow(workspace, frame, t, track)
+      : yield* trackIn(workspace, frame, t, face, 'rough');
+  return tracker.track;
+}
