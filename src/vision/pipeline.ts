@@ -1,6 +1,6 @@
 import type { EyeSample, UnreadableReason } from '~/domain/eyeSample';
 
-import { LIGHT } from './constants';
+import { LIDS, LIGHT } from './constants';
 import { measureLidGaps, type LidGaps } from './lidGaps';
 import {
   createLidScale,
