@@ -11,18 +11,24 @@ const row = z.object({
   t: number.pipe(z.number().nonnegative()),
   leftOpen: eye,
   rightOpen: eye,
-  faceFound: z.stringbool(),
+  faceFound: z.union([
+    z.stringbool(),
+    number.pipe(z.literal([0, 1])).transform(Boolean),
+  ]),
 });
 
-function checkHeader(header: string[]): string[] {
-  const missing = Object.keys(row.shape).find(
-    (name) => header.filter((found) => found === name).length !== 1,
+function columnNames(header: string[]): string[] {
+  const known = Object.keys(row.shape);
+  const names = header.map(
+    (cell) =>
+      known.find((name) => name.toLowerCase() === cell.toLowerCase()) ?? cell,
+  );
+  const missing = known.find(
+    (name) => names.filter((found) => found === name).length !== 1,
   );
   if (missing)
-    throw new Error(
-      `the first line must name the column "${missing}" once, between commas`,
-    );
-  return header;
+    throw new Error(`the first line must name the column "${missing}" once`);
+  return names;
 }
 
 /** Reads a CSV as `npm run eyes` writes it. */
@@ -30,10 +36,12 @@ export function footageOfTrace(csv: Buffer | string): Footage {
   let lastT = -1;
   const samples = parse<EyeSample, Record<string, string>>(csv, {
     bom: true,
+    delimiter: [',', ';', '\t'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
-    columns: checkHeader,
+    columns: columnNames,
     on_record(cells, { lines }) {
       const { data, error } = row.safeParse(cells);
       if (error) {

@@ -86,15 +86,22 @@ test('an endless drive is refused before it is played', async () => {
   await expect(playScenario(scenario)).rejects.toThrow('at most 48 hours');
 });
 
-test('a trace saved by a spreadsheet reads like a clean one', () => {
-  const saved = `\uFEFF"t","leftOpen","rightOpen","faceFound"\r\n0, 0.9 ,,TRUE\r\n\r\n100,,,FALSE\r\n,,,\r\n`;
-  expect(footageOfTrace(saved)).toEqual(
-    footageOfTrace(`${HEADER}\n0,0.9,,1\n100,,,0`),
-  );
-});
+test.each([
+  `\uFEFF"t","leftOpen","rightOpen","faceFound"\r\n0, 0.9 ,,TRUE\r\n\r\n100,,,FALSE\r\n,,,\r\n`,
+  'T;LEFTOPEN;RightOpen;faceFound\r\n0;0.9;;1.0\n100;;;0.0\r',
+  't\tleftOpen\trightOpen\tfaceFound\n0\t0.9\t\t1\n100\t\t\t0',
+])(
+  'the trace %j, as a spreadsheet saves it, reads like a clean one',
+  (saved) => {
+    expect(footageOfTrace(saved)).toEqual(
+      footageOfTrace(`${HEADER}\n0,0.9,,1\n100,,,0`),
+    );
+  },
+);
 
 test.each([
-  ['t;leftOpen;rightOpen;faceFound\n0;1;1;1', /column "t"/],
+  ['time,leftOpen,rightOpen,faceFound\n0,1,1,1', /column "t"/],
+  [`${HEADER}\n0,0,9,0,9,1`, /columns length is 4, got 6 on line 2/],
   [HEADER, /no samples/],
   [
     `${HEADER}\n0,1,1,1\n100,open,1,1`,
