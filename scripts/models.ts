@@ -2,6 +2,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ModelName } from '~/vision/types';
+import { blurInputs } from './models/blurredInput';
 import { takeGrey } from './models/greyInput';
 import { cut, feedFromPixels } from './models/surgery';
 import { readModel, writeModel, type Model } from './models/tflite';
@@ -31,30 +32,32 @@ const packed = readFileSync(
   require.resolve('@mediapipe/face_mesh/face_mesh_solution_packed_assets.data'),
 );
 
-function greyModel(range: number[], blurPasses: number): Model {
+function greyModel(range: number[]): Model {
   const model = readModel(new Uint8Array(packed.subarray(...range)));
-  takeGrey(model, blurPasses);
+  takeGrey(model);
   return model;
 }
 
-const detector = greyModel(BLAZE_FACE, BLUR_PASSES.detector);
-const trunk = greyModel(ATTENTION_MESH, BLUR_PASSES.trunk);
-const eyes = greyModel(ATTENTION_MESH, BLUR_PASSES.eyes);
+const detector = greyModel(BLAZE_FACE);
+const mesh = greyModel(ATTENTION_MESH);
 // The mesh crops each eye from its features with custom operators that no stock
 // runtime has. Here the eye heads get those features from crops of the frame.
 const eyeCrops = [
-  feedFromPixels(eyes, MESH.features, MESH.rightEyeFeatures, 'right_eye'),
-  feedFromPixels(eyes, MESH.features, MESH.leftEyeFeatures, 'left_eye'),
+  feedFromPixels(mesh, MESH.features, MESH.rightEyeFeatures, 'right_eye'),
+  feedFromPixels(mesh, MESH.features, MESH.leftEyeFeatures, 'left_eye'),
 ];
 
+const [{ inputs, outputs }] = detector.graphs;
 const models: Record<ModelName, Model> = {
-  detector: cut(
-    detector,
-    detector.graphs[0].inputs,
-    detector.graphs[0].outputs,
+  detector: blurInputs(cut(detector, inputs, outputs), BLUR_PASSES.detector),
+  trunk: blurInputs(
+    cut(mesh, [MESH.picture], [MESH.landmarks, MESH.faceLogit]),
+    BLUR_PASSES.trunk,
   ),
-  trunk: cut(trunk, [MESH.picture], [MESH.landmarks, MESH.faceLogit]),
-  eyes: cut(eyes, eyeCrops, [MESH.rightEyeContour, MESH.leftEyeContour]),
+  eyes: blurInputs(
+    cut(mesh, eyeCrops, [MESH.rightEyeContour, MESH.leftEyeContour]),
+    BLUR_PASSES.eyes,
+  ),
 };
 
 mkdirSync(FOLDER, { recursive: true });

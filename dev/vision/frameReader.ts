@@ -35,11 +35,11 @@ export async function infer(
 }
 
 export async function runSteps<Result>(
-  models: Models,
   steps: Steps<Result>,
+  run: (inference: Inference) => Promise<Float32Array[]>,
 ): Promise<Result> {
   let step = steps.next();
-  while (!step.done) step = steps.next(await infer(models, step.value));
+  while (!step.done) step = steps.next(await run(step.value));
   return step.value;
 }
 
@@ -48,5 +48,8 @@ export function createFrameReader(
   models: Models,
 ): (frame: GreyFrame, t: number) => Promise<EyeSample> {
   const pipeline = createPipeline();
-  return (frame, t) => runSteps(models, readFrame(pipeline, frame, t));
+  return (frame, t) =>
+    runSteps(readFrame(pipeline, frame, t), (inference) =>
+      infer(models, inference),
+    );
 }

@@ -21,6 +21,8 @@ export const SEARCH = {
 } as const;
 
 export const SEATS = {
+  /** The width of a detected face's crop. */
+  faceSpans: 2.35,
   /** A face under this share of another's width sits in another row. */
   sameRowShare: 0.75,
   /** Leaning towards the phone for a moment is not the driver's usual size. */

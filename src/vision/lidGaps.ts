@@ -2,7 +2,7 @@ import { INPUT, LIDS } from './constants';
 import type { Crop } from './crop';
 import { expose } from './light';
 import { resample } from './resample';
-import type { Track } from './tracker';
+import type { Track } from './track';
 import type { GreyFrame, Steps } from './types';
 import type { Visibility } from './visibility';
 import type { Workspace } from './workspace';

@@ -11,12 +11,8 @@ import {
   type LidScale,
 } from './lidScale';
 import { clarityOf, measureFaceLight, measureHighlights } from './light';
-import {
-  createTracker,
-  trackDriver,
-  type Track,
-  type Tracker,
-} from './tracker';
+import type { Track } from './track';
+import { createTracker, trackDriver, type Tracker } from './tracker';
 import type { GreyFrame, Steps } from './types';
 import { visibilityOf } from './visibility';
 

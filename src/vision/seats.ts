@@ -3,7 +3,7 @@ import { distance, isSameFace, type Crop } from './crop';
 
 type Seat = { face: Crop; seenAt: number };
 
-/** Who sits where. Sizes are those of detected faces, never of meshed ones. */
+/** Who sits where. */
 export type Seats = {
   driver: (Seat & { chosenAt: number; sizedAt: number }) | null;
   passengers: Seat[];
@@ -97,11 +97,10 @@ export function seatDriver(
   }
 
   const others = faces.filter((other) => !isSameFace(other, face));
-  const riders = others.filter((other) => !isBehind(face, other));
-  seats.rivalSince =
-    riders.length < others.length ? (seats.rivalSince ?? t) : null;
+  const hasRival = others.some((other) => isBehind(face, other));
+  seats.rivalSince = hasRival ? (seats.rivalSince ?? t) : null;
   seats.passengers = seats.passengers
     .filter((seat) => t - seat.seenAt < SEATS.rememberMs)
-    .filter((seat) => !riders.some((rider) => sitsIn(rider, seat)))
-    .concat(riders.map((rider) => ({ face: rider, seenAt: t })));
+    .filter((seat) => !faces.some((seen) => isSameFace(seen, seat.face)))
+    .concat(others.map((other) => ({ face: other, seenAt: t })));
 }

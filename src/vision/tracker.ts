@@ -1,8 +1,7 @@
-import { SEARCH, TRACK } from './constants';
-import { isSameFace, type Crop } from './crop';
+import { SEARCH, SEATS } from './constants';
+import { isSameFace, squareAround, type Crop } from './crop';
 import { findFaces, OTHER_VIEWS, PLAIN_VIEW } from './findFaces';
-import { looksTheSame, measureFaceLight, type Light } from './light';
-import { meshFace, type MeshedFace } from './mesh';
+import type { MeshedFace } from './mesh';
 import {
   createSeats,
   followDriver,
@@ -10,11 +9,11 @@ import {
   seatDriver,
   type Seats,
 } from './seats';
+import { follow, trackIn, type Track } from './track';
 import type { GreyFrame, Steps } from './types';
 import { createWorkspace, type Workspace } from './workspace';
 
-export type Track = { face: MeshedFace; light: Light; meshedAt: number };
-
+/** Keeps a track on the driver, and on nobody and nothing else. */
 export type Tracker = {
   workspace: Workspace;
   seats: Seats;
@@ -35,36 +34,18 @@ export function createTracker(): Tracker {
   };
 }
 
-function* trackIn(
-  workspace: Workspace,
-  frame: GreyFrame,
-  t: number,
-  area: Crop,
-  fit: 'rough' | 'tracked',
-): Steps<Track | null> {
+/** A meshed face on a detector's scale, whose own sizes can be a third out. */
+function asDetected({ crop, spanPx }: MeshedFace): Crop {
   'worklet';
-  const face = yield* meshFace(workspace, frame, area, fit);
-  if (!face) return null;
-  const light = measureFaceLight(workspace.meter, frame, face.crop);
-  workspace.meshed.set(workspace.meter.thumbnail);
-  return { face, light, meshedAt: t };
+  return squareAround(crop, (SEATS.faceSpans * spanPx) / crop.width);
 }
 
-/** The mesh is most of a frame's cost, so a face that kept still keeps its own. */
-function* follow(
-  workspace: Workspace,
-  frame: GreyFrame,
-  t: number,
-  track: Track,
-): Steps<Track | null> {
+function isDriver(seats: Seats, face: MeshedFace, t: number): boolean {
   'worklet';
-  const { meter, meshed } = workspace;
-  const { crop } = track.face;
-  if (t - track.meshedAt < TRACK.reuseMs) {
-    const light = measureFaceLight(meter, frame, crop);
-    if (looksTheSame(meter.thumbnail, meshed, light)) return track;
-  }
-  return yield* trackIn(workspace, frame, t, crop, 'tracked');
+  const expected = seats.driver && isSameFace(face.crop, seats.driver.face);
+  // Both models can half believe in a fold of clothing.
+  if (!face.isSure && !expected) return false;
+  return possibleDrivers(seats, [asDetected(face)], t).length > 0;
 }
 
 /** Tracks the likeliest driver among detected faces that the mesh confirms. */
@@ -81,10 +62,8 @@ function* choose(
       current && isSameFace(face, current.face.crop)
         ? current
         : yield* trackIn(workspace, frame, t, face, 'rough');
-    // Both models can half believe in a fold of clothing.
-    const expected = seats.driver && isSameFace(face, seats.driver.face);
-    if (!track || !(track.face.isSure || expected)) continue;
-    seatDriver(seats, face, faces, t);
+    if (!track || !isDriver(seats, track.face, t)) continue;
+    seatDriver(seats, asDetected(track.face), faces, t);
     tracker.track = track;
     tracker.misses = 0;
     return;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { contactFormSchema } from '~/domain/contacts/contactForm';
 import { formatPhone, parsePhone } from '~/domain/contacts/phoneNumber';

@@ -5,7 +5,7 @@ import { greyFrameOf } from '~/services/platform/camera/greyFrame';
 import { readDetectedFaces } from '~/vision/detectedFaces';
 import { createPipeline, readFrame } from '~/vision/pipeline';
 
-import { infer } from '../../../dev/vision/frameReader';
+import { infer, runSteps } from '../../../dev/vision/frameReader';
 import { loadNodeModels } from '../../../dev/vision/nodeModels';
 import { createBareRuntime, scheduleOnRN, shared } from './bareRuntime';
 import { loadAsOnPhone } from './phoneBuild';
@@ -38,17 +38,13 @@ export async function record(frames, platform = 'ios') {
       timeOf(index),
       detectFaces(faceDetector, frame),
     );
-    let step = steps.next();
-    while (!step.done) {
-      const outputs = await infer(models, step.value);
-      const inputs = step.value.inputs.map((input) => input.slice().buffer);
-      recorded.set(
-        keyOf(step.value.model, inputs),
-        outputs.map((output) => output.slice()),
-      );
-      step = steps.next(outputs);
-    }
-    samples.push(step.value);
+    const sample = await runSteps(steps, async (inference) => {
+      const outputs = await infer(models, inference);
+      const inputs = inference.inputs.map((input) => input.buffer);
+      recorded.set(keyOf(inference.model, inputs), outputs);
+      return outputs;
+    });
+    samples.push(sample);
     frame.faces?.forEach((face) => face.dispose.mockClear());
   }
   return samples;
