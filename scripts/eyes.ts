@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { createFrameReader } from '../dev/vision/frameReader';
 import { loadNodeModels } from '../dev/vision/nodeModels';
 import { decodeFrames, FRAME_MS, requireFile } from './eyes/decode';
+import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run eyes -- --out DIR FILE...';
 
@@ -65,7 +66,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(main);
