@@ -12,8 +12,8 @@ export const SEARCH = {
   minLogit: -0.5,
   /** A face that was just lost is usually back at once. */
   eagerMs: 1000,
-  /** After that, every second frame, so that an empty seat is cheap. */
-  everyMs: 150,
+  /** After that, every third frame, so that an empty seat is cheap. */
+  everyMs: 250,
   /** How often to look for other people while the driver is tracked. */
   surveyEveryMs: 3000,
   /** How often the detector must vouch for a face that the mesh doubts. */
@@ -100,11 +100,15 @@ export const LIDS = {
 } as const;
 
 export const GRIN = {
-  /** The mouth's width in spans, where a smile begins and where it is full. */
-  fromWidth: 0.6,
-  fullWidth: 0.72,
+  mouthSpans: { from: 0.6, full: 0.72 },
   /** A full grin narrows open eyes by this share. */
   narrowing: 0.22,
+} as const;
+
+export const BOW = {
+  degrees: { from: 24, full: 36 },
+  /** Seen from above, brows and lashes pass for a gap this wide. */
+  falseGap: 0.08,
 } as const;
 
 /** ML Kit's documented limits for telling open eyes from closed. */

@@ -37,4 +37,6 @@ export const LEFT_EYE: Outline = {
   to: 263,
 };
 
+export const MIDLINE = { forehead: 10, chin: 152 };
+
 export const MOUTH = { rightCorner: 61, leftCorner: 291 };

@@ -1,6 +1,7 @@
-import { INPUT, LIDS } from './constants';
+import { BOW, INPUT, LIDS } from './constants';
 import type { Crop } from './crop';
 import { expose } from './light';
+import type { MeshedFace } from './mesh';
 import { resample } from './resample';
 import type { Track } from './track';
 import type { GreyFrame, Steps } from './types';
@@ -17,7 +18,7 @@ const LID_PAIRS = [
   [5, 13],
 ];
 
-function gapOf(contour: Float32Array, eye: Crop, spanPx: number): number {
+function gapOf(contour: Float32Array, eye: Crop, face: MeshedFace): number {
   'worklet';
   let sum = 0;
   for (const [lower, upper] of LID_PAIRS) {
@@ -26,7 +27,8 @@ function gapOf(contour: Float32Array, eye: Crop, spanPx: number): number {
       (contour[2 * lower + 1] - contour[2 * upper + 1]) * eye.height,
     );
   }
-  return sum / LID_PAIRS.length / INPUT.eyes / (LIDS.eyeWidthSpans * spanPx);
+  const gapPx = sum / LID_PAIRS.length / INPUT.eyes;
+  return gapPx / (LIDS.eyeWidthSpans * face.spanPx) - BOW.falseGap * face.bow;
 }
 
 export function* measureLidGaps(
@@ -40,8 +42,8 @@ export function* measureLidGaps(
   resample(frame, face.rightEye, tones, eyes[0]);
   resample(frame, face.leftEye, tones, eyes[1]);
   const contours = yield { model: 'eyes', inputs: eyes };
-  const right = gapOf(contours[0], face.rightEye, face.spanPx);
-  const left = gapOf(contours[1], face.leftEye, face.spanPx);
+  const right = gapOf(contours[0], face.rightEye, face);
+  const left = gapOf(contours[1], face.leftEye, face);
   if (!visible.left) return { left: null, right };
   if (!visible.right) return { left, right: null };
 

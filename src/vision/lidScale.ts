@@ -20,14 +20,6 @@ export function learnGap(scale: LidScale, gap: number): void {
   scale.sum = scale.count = 0;
 }
 
-/** From 0 for no smile to 1 for a full grin. A yawn leaves the mouth narrow. */
-export function grinOf(mouthSpans: number): number {
-  'worklet';
-  const share =
-    (mouthSpans - GRIN.fromWidth) / (GRIN.fullWidth - GRIN.fromWidth);
-  return Math.min(1, Math.max(0, share));
-}
-
 /** How far a gap lies from shut (0) to open (1), for this driver and this grin. */
 export function openShare(
   { widest, sum, count }: LidScale,

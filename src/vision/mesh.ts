@@ -1,7 +1,8 @@
-import { INPUT, MARGIN, TRACK } from './constants';
+import { BOW, GRIN, INPUT, MARGIN, TRACK } from './constants';
 import { distance, pointIn, squareAround, type Crop } from './crop';
 import {
   LEFT_EYE,
+  MIDLINE,
   MOUTH,
   RIGHT_EYE,
   WHOLE_FACE,
@@ -21,7 +22,10 @@ export type MeshedFace = {
   spanPx: number;
   /** Positive when the left eye is the further one. */
   yawDegrees: number;
-  mouthSpans: number;
+  /** From 0 for a level head to 1 for a chin on the chest. */
+  bow: number;
+  /** From 0 for no smile to 1 for a full grin. A yawn leaves the mouth narrow. */
+  grin: number;
   /** The mesh half believes in a headrest, as it does in a turned head. */
   isSure: boolean;
 };
@@ -61,12 +65,23 @@ function cropAround(
   };
 }
 
+function progress(
+  value: number,
+  range: { from: number; full: number },
+): number {
+  'worklet';
+  const share = (value - range.from) / (range.full - range.from);
+  return Math.min(1, Math.max(0, share));
+}
+
 function faceOf(mesh: Float32Array, area: Crop, logit: number): MeshedFace {
   'worklet';
   const offset = (from: number, to: number, axis: number) =>
     mesh[3 * to + axis] - mesh[3 * from + axis];
   const length = (from: number, to: number) =>
     Math.hypot(offset(from, to, 0), offset(from, to, 1), offset(from, to, 2));
+  const slant = (from: number, to: number) =>
+    (Math.asin(offset(from, to, 2) / length(from, to)) * 180) / Math.PI;
   const { from, to } = WHOLE_FACE;
   const span = length(from, to);
   return {
@@ -74,8 +89,12 @@ function faceOf(mesh: Float32Array, area: Crop, logit: number): MeshedFace {
     leftEye: cropAround(mesh, area, LEFT_EYE, MARGIN.eye),
     rightEye: cropAround(mesh, area, RIGHT_EYE, MARGIN.eye),
     spanPx: (span * area.width) / INPUT.trunk,
-    yawDegrees: (Math.asin(offset(from, to, 2) / span) * 180) / Math.PI,
-    mouthSpans: length(MOUTH.rightCorner, MOUTH.leftCorner) / span,
+    yawDegrees: slant(from, to),
+    bow: progress(slant(MIDLINE.forehead, MIDLINE.chin), BOW.degrees),
+    grin: progress(
+      length(MOUTH.rightCorner, MOUTH.leftCorner) / span,
+      GRIN.mouthSpans,
+    ),
     isSure: logit >= TRACK.sureLogit,
   };
 }

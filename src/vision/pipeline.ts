@@ -4,7 +4,6 @@ import { LIDS, LIGHT } from './constants';
 import { measureLidGaps, type LidGaps } from './lidGaps';
 import {
   createLidScale,
-  grinOf,
   learnGap,
   opennessOf,
   openShare,
@@ -90,7 +89,7 @@ export function* readTrack(
   if (!visible.left && !visible.right)
     return unreadable(t, true, visible.reason);
   const gaps = yield* measureLidGaps(workspace, frame, track, visible);
-  return sampleOf(pipeline, t, gaps, clarity, grinOf(track.face.mouthSpans));
+  return sampleOf(pipeline, t, gaps, clarity, track.face.grin);
 }
 
 /** Reads the driver's eyes in the next frame of a drive, taken at `t` ms. */

@@ -87,6 +87,15 @@ test.each([
   expect(await readClosure(look)).toEqual(CLOSURE);
 });
 
+test('on a bowed head a slit is closed, and eyes that look up at the road are open', async () => {
+  // The drawing is flat, so the mesh is given the depth of a bow.
+  const { show } = await startCamera((mesh) => {
+    for (let y = 1; y < mesh.length; y += 3) mesh[y + 1] += 0.7 * mesh[y];
+  });
+  expect(await show({}, 1)).toBe('open');
+  expect(await show({ lidOpen: 0.33 }, 2)).toBe('closed');
+});
+
 test('a head that nods off to the side stays closed all the way', async () => {
   const { show } = await startCamera();
   await show({});

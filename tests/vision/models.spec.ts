@@ -39,11 +39,11 @@ test('a still face is meshed in one frame of three, and its lids are read in all
   expect(new Set(inferences.flatMap(({ inputs }) => inputs)).size).toBe(4);
 });
 
-test('an empty seat is searched in every second frame, and the driver is soon found', async () => {
+test('an empty seat is searched in every third frame, and the driver is soon found', async () => {
   const { show, runsOf } = await startCamera();
   await show({ present: false }, 1);
   const before = runsOf('detector');
-  await show({ present: false }, 2);
+  await show({ present: false }, 3);
   expect(runsOf('detector') - before).toBe(10);
-  expect(await show({}, 0.4)).toMatch(/open$/);
+  expect(await show({}, 0.6)).toMatch(/open$/);
 });

@@ -25,7 +25,7 @@ describe.each([
     expect(await show({ ...CAB, passenger, present: false }, 25)).toBe(
       'no_face',
     );
-    await show({ ...CAB, passenger }, 0.4);
+    await show({ ...CAB, passenger }, 0.6);
     expect(await show({ ...CAB, passenger })).toBe('closed');
   });
 });

@@ -13,7 +13,7 @@ export function stateOf(sample) {
 }
 
 /** One drive's pipeline on the real models, at 10 frames a second. */
-export async function startCamera() {
+export async function startCamera(alterMesh = undefined) {
   const models = await loadNodeModels();
   const pipeline = createPipeline();
   const inferences = [];
@@ -25,9 +25,11 @@ export async function startCamera() {
       ? readDetectedFaces(pipeline, frame, t, detectedFaces)
       : readFrame(pipeline, frame, t);
     samples.push(
-      await runSteps(steps, (inference) => {
+      await runSteps(steps, async (inference) => {
         inferences.push(inference);
-        return infer(models, inference);
+        const outputs = await infer(models, inference);
+        if (inference.model === 'trunk') alterMesh?.(outputs[0]);
+        return outputs;
       }),
     );
     return samples.at(-1);
