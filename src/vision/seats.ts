@@ -1,4 +1,4 @@
-import { SEATS } from './constants';
+import { MARGIN, SEATS } from './constants';
 import { distance, isSameFace, type Crop } from './crop';
 
 type Seat = { face: Crop; seenAt: number };
@@ -23,9 +23,8 @@ function isBehind(face: Crop, other: Crop): boolean {
 
 function sitsIn(face: Crop, seat: Seat): boolean {
   'worklet';
-  return (
-    distance(face, seat.face) < seat.face.width && !isBehind(seat.face, face)
-  );
+  const headWidth = seat.face.width / MARGIN.face;
+  return distance(face, seat.face) < headWidth && !isBehind(seat.face, face);
 }
 
 /** Whether a doubt about the driver, begun at `since`, has lasted long enough. */
@@ -44,8 +43,6 @@ export function possibleDrivers<Face extends Crop>(
   'worklet';
   const bySize = [...faces].sort((a, b) => b.width - a.width);
   if (!driver) return bySize;
-  if (rivalSince !== null && isOutOfPatience(driver.chosenAt, rivalSince, t))
-    return bySize;
 
   const fromSeat = (face: Crop) => distance(face, driver.face);
   const isPassenger = (face: Crop) =>
@@ -55,10 +52,15 @@ export function possibleDrivers<Face extends Crop>(
     );
   // In the end a smaller face is taken: the phone may have been moved back.
   const anySize = isOutOfPatience(driver.chosenAt, driver.seenAt, t);
-  return bySize
+  const inSeat = bySize
     .filter((face) => anySize || !isBehind(face, driver.face))
     .filter((face) => !isPassenger(face))
     .sort((a, b) => fromSeat(a) - fromSeat(b));
+  if (rivalSince === null || !isOutOfPatience(driver.chosenAt, rivalSince, t))
+    return inSeat;
+  return bySize.filter(
+    (face) => isBehind(driver.face, face) || inSeat.includes(face),
+  );
 }
 
 /** Notes where the tracked driver is now. */

@@ -1,3 +1,5 @@
+import { createSeats, possibleDrivers, seatDriver } from '~/vision/seats';
+
 import { startCamera } from './support/camera';
 
 // The driver is asleep and the passenger awake, so "open" is the wrong person.
@@ -44,6 +46,18 @@ test('a passenger who leans towards the phone does not take over', async () => {
   expect(await show({ ...CAB, passenger: LEANING_IN, present: false }, 2)).toBe(
     'no_face',
   );
+});
+
+test('a large face that was seen once does not let a passenger in', () => {
+  const [driver, passenger, phantom] = [
+    [0, 200],
+    [250, 170],
+    [-250, 300],
+  ].map(([x, width]) => ({ x, y: 0, width, height: width, angle: 0 }));
+  const seats = createSeats();
+  seatDriver(seats, driver, [driver, passenger, phantom], 0);
+  expect(possibleDrivers(seats, [passenger], 60_000)).toEqual([]);
+  expect(possibleDrivers(seats, [passenger, driver], 60_000)).toEqual([driver]);
 });
 
 test('a driver who gets in after the passenger takes over', async () => {
