@@ -18,6 +18,7 @@ export type Tracker = {
   workspace: Workspace;
   seats: Seats;
   track: Track | null;
+  /** Set only on success, so that a broken model fails in every frame. */
   detectedAt: number;
   /** Failed searches since the driver was last found. */
   misses: number;
@@ -78,8 +79,8 @@ function* survey(
   face: MeshedFace,
 ): Steps<void> {
   'worklet';
-  tracker.detectedAt = t;
   const faces = yield* findFaces(tracker.workspace, frame, PLAIN_VIEW);
+  tracker.detectedAt = t;
   if (faces.some((found) => isSameFace(found, face.crop)))
     yield* choose(tracker, frame, t, faces);
   else if (!face.isSure) tracker.track = null;
@@ -102,12 +103,12 @@ function* search(tracker: Tracker, frame: GreyFrame, t: number): Steps<void> {
     misses % 2 ? OTHER_VIEWS[(misses >> 1) % OTHER_VIEWS.length] : PLAIN_VIEW;
   const views =
     detectedAt === -Infinity ? [PLAIN_VIEW, ...OTHER_VIEWS] : [turn];
-  tracker.detectedAt = t;
   tracker.misses++;
   for (const view of views) {
     yield* choose(tracker, frame, t, yield* findFaces(workspace, frame, view));
-    if (tracker.track) return;
+    if (tracker.track) break;
   }
+  tracker.detectedAt = t;
 }
 
 /** The driver's face in this frame, followed from the last one or found anew. */
