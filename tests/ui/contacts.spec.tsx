@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { NUMBERS } from '../support/phone';
@@ -33,6 +33,15 @@ test('Save waits for a good number, and the list shows it at once', async () => 
   expect(button('Depot')).toHaveTextContent(/\+1 202 555 0111/);
   await tap('Done');
   expect(button('Emergency contacts')).toHaveTextContent(/3 contacts/);
+});
+
+test('letters are refused at once, and an unfinished number is not', async () => {
+  await openForm();
+  const field = screen.getByLabelText('Phone number');
+  await act(async () => fireEvent.changeText(field, '12'));
+  expect(announcements()).toEqual([]);
+  await act(async () => fireEvent.changeText(field, '12ab'));
+  expect(announcements()).toEqual(['A phone number has no letters.']);
 });
 
 test('a double tap on Save goes back to Settings and no further', async () => {

@@ -68,6 +68,12 @@ export function parsePhone(input: string, region: string | null): ParsedPhone {
     : { phone: parsed.number };
 }
 
+/** What is wrong with a number, if no further digit could mend it. */
+export function lastingProblem({ problem }: ParsedPhone): string | undefined {
+  const { LETTERS, EXTENSION, TOO_LONG } = PROBLEMS;
+  return [LETTERS, EXTENSION, TOO_LONG].find((lasting) => lasting === problem);
+}
+
 /** `+12025550142` as `+1 202 555 0142`. */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

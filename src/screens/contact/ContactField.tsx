@@ -9,14 +9,14 @@ type Props = ComponentProps<typeof Field> & {
   name: keyof ContactDraft;
 };
 
-export function ContactField({ control, name, ...input }: Props) {
+export function ContactField({ control, name, error, ...input }: Props) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onBlur, onChange } = field;
   return (
     <Field
       {...{ ref, value, onBlur }}
       onChangeText={onChange}
-      error={fieldState.error?.message}
+      error={error ?? fieldState.error?.message}
       {...input}
     />
   );

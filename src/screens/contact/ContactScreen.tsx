@@ -11,7 +11,7 @@ import { useContactForm } from './useContactForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export function ContactScreen({ route }: SettingsScreenProps<'Contact'>) {
-  const { form, contact, resolvedPhone } = useContactForm(
+  const { form, contact, resolvedPhone, phoneError } = useContactForm(
     route.params.contactId,
   );
   const { isDirty, isValid } = form.formState;
@@ -55,6 +55,7 @@ export function ContactScreen({ route }: SettingsScreenProps<'Contact'>) {
           name="phone"
           label="Phone number"
           confirmation={resolvedPhone && `Texts go to ${resolvedPhone}`}
+          error={phoneError}
           inputMode="tel"
           // A name that was skipped is the other reason for a disabled Save.
           onFocus={() => form.trigger('name')}

@@ -3,10 +3,14 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { contactFormSchema } from '~/domain/contacts/contactForm';
-import { formatPhone } from '~/domain/contacts/phoneNumber';
+import {
+  formatPhone,
+  lastingProblem,
+  parsePhone,
+} from '~/domain/contacts/phoneNumber';
 import { useRuntime } from '~/hooks/useRuntime';
 
-/** Every number is too short until it is typed, so errors wait for a pause. */
+/** Every number is too short until it is typed, so most errors wait for a pause. */
 const ERROR_DELAY_MS = 900;
 
 export function useContactForm(contactId?: string) {
@@ -14,8 +18,9 @@ export function useContactForm(contactId?: string) {
   // As they were on arrival: saving must not make the form its own duplicate.
   const [stored] = useState(contacts.getState().contacts);
   const contact = stored.find(({ id }) => id === contactId);
+  const region = services.device.region();
   const schema = contactFormSchema(
-    services.device.region(),
+    region,
     stored.filter((other) => other !== contact),
   );
 
@@ -31,5 +36,10 @@ export function useContactForm(contactId?: string) {
   const typed = useWatch({ control: form.control, name: 'phone' });
   const resolved = schema.shape.phone.safeParse(typed).data;
 
-  return { form, contact, resolvedPhone: resolved && formatPhone(resolved) };
+  return {
+    form,
+    contact,
+    resolvedPhone: resolved && formatPhone(resolved),
+    phoneError: lastingProblem(parsePhone(typed, region)),
+  };
 }
