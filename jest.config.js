@@ -58,4 +58,8 @@ const android = {
   },
 };
 
-module.exports = { testTimeout: 60_000, projects: [logic, native, android] };
+module.exports = {
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+  projects: [logic, native, android],
+};

@@ -43,6 +43,8 @@ export const TRACK = {
   offCentreShare: 0.12,
   /** A face that shrinks to this share in one frame is someone behind. */
   minShrink: 0.6,
+  /** The mesh would hold on upside down when the picture is turned upright. */
+  maxLeanRadians: 2,
   /** A face in plain view scores over 20. */
   sureLogit: 12,
 } as const;
@@ -73,6 +75,11 @@ export const VISIBLE = {
   edgeSpans: 0.15,
   /** Eye sockets under this share of the cheeks' brightness are dark lenses. */
   lensShare: 0.48,
+  /** Even a shut eye's socket varies by more than this share of its brightness. */
+  blankShare: 0.06,
+  /** Glare burns part of a socket out, far beyond the cheeks' brightness. */
+  glareLevel: 248,
+  glareTimes: 1.3,
 } as const;
 
 /** Gaps between the lids, against an eye's usual width. */

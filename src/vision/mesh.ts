@@ -128,5 +128,6 @@ export function* meshFace(
     fit === 'tracked' &&
     distance(first.crop, area) < TRACK.offCentreShare * area.width;
   const face = centred ? first : yield* meshOnce(workspace, frame, first.crop);
-  return face && face.crop.width >= TRACK.minShrink * area.width ? face : null;
+  if (!face || Math.abs(face.crop.angle) > TRACK.maxLeanRadians) return null;
+  return face.crop.width >= TRACK.minShrink * area.width ? face : null;
 }

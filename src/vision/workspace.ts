@@ -16,7 +16,7 @@ export type Workspace = {
   patch: Float32Array;
 };
 
-const PATCH_SIDE = 8;
+const PATCH_SIDE = 12;
 
 export function createWorkspace(): Workspace {
   'worklet';

@@ -49,6 +49,13 @@ test.each([
   expect(await readClosure({}, alter)).toEqual(CLOSURE);
 });
 
+test('a phone that is turned upside down mid-drive reads a closure once it says so', async () => {
+  const { show } = await startCamera();
+  for (let tilt = 0; tilt <= 180; tilt += 15) await show({ tilt, y: 0.5 }, 0.1);
+  await show({ y: 0.5 }, 1);
+  expect(await show({ y: 0.5, lidOpen: 0 }, 1)).toBe('closed');
+});
+
 test('any crop takes the nearest pixels, is black beyond the edge and reads no padding', () => {
   const [width, height, side] = [15, 12, 8];
   const pixels = Uint8Array.from({ length: width * height }, (_, at) => 1 + at);

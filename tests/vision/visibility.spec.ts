@@ -13,6 +13,20 @@ test.each([
   expect(await (await startCamera()).show(look, 1)).toBe(cause);
 });
 
+test.each([
+  ['glare', 255],
+  ['a visor', 150],
+])('shut eyes behind %s are hidden, not open', async (_, grey) => {
+  const { show } = await startCamera();
+  await show({});
+  const cover = (frame) => {
+    for (let row = 245; row < 295; row++)
+      frame.pixels.fill(grey, row * frame.width + 160, row * frame.width + 320);
+    return frame;
+  };
+  expect(await show({ lidOpen: 0 }, 2, cover)).toBe('eyes_hidden');
+});
+
 test('an eye beyond the edge is unreadable, and the other is still read', async () => {
   const { show, samples } = await startCamera();
   for (const x of [0.7, 0.78, 0.86]) await show({ x });
