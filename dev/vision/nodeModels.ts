@@ -2,6 +2,7 @@ import { loadLiteRt } from '@litertjs/core';
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { loadModels, type Models } from './frameReader';
+import { printErr } from './printErr';
 
 type WasmFactory = (options: { printErr: (line: string) => void }) => unknown;
 
@@ -12,9 +13,6 @@ function importScripts(path: string): void {
     require,
     dirname(path),
   );
-  const printErr = (line: string) => {
-    if (!/^(INFO|WARNING):/.test(line)) console.error(line);
-  };
   Object.assign(globalThis, { ModuleFactory: () => factory({ printErr }) });
 }
 

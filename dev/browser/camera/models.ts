@@ -4,12 +4,8 @@ import detector from '../../../assets/models/detector.tflite';
 import eyes from '../../../assets/models/eyes.tflite';
 import trunk from '../../../assets/models/trunk.tflite';
 import { loadModels, type Models } from '../../vision/frameReader';
+import { printErr } from '../../vision/printErr';
 import { assetUrl } from '../assetUrl';
-
-/** LiteRT logs its progress to stderr too, which would show over the app as errors. */
-function printErr(line: string): void {
-  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
-}
 
 // Emscripten reads its settings from this global.
 Object.assign(globalThis, { Module: { printErr } });
